@@ -1,0 +1,36 @@
+const SECOND = 1000;
+const MINUTE = 60 * SECOND;
+const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
+
+const LIMITS = {
+  codeDigits: 6,
+  nicknameCharacters: 12,
+  roomNameCharacters: 30,
+  meditationCharacters: 2000,
+  quoteCharacters: 500,
+  bytesPerCharacter: 40,
+  themes: 16,
+
+  missionChapters: 5,
+  missionMs: 48 * HOUR,
+  misses: 3,
+  sessionMs: 4 * HOUR,
+  finishedCodeMs: 30 * DAY,
+  noticeMs: 7 * DAY,
+  heartbeatMs: 25 * SECOND,
+
+  membersPerRoom: 30,
+  roomsPerUser: 50,
+  socketsPerUser: 10,
+  meditationsPerMission: 100,
+  requestsPerMinute: 600,
+  identitiesPerAddress: {count: 1000, windowMs: HOUR},
+  guessesPerUser: {count: 10, windowMs: 10 * MINUTE},
+  guessesPerAddress: {count: 200, windowMs: HOUR},
+  bodyBytes: 64 * 1024,
+  frameBytes: 1024,
+  pageSize: 50,
+};
+
+module.exports = {SECOND, MINUTE, HOUR, DAY, LIMITS};

@@ -1,0 +1,101 @@
+const {z} = require('zod');
+const {findCodes} = require('./invitation');
+const {LIMITS} = require('./limits');
+const {
+  BOOKS,
+  chaptersInBook,
+  countChapters,
+  versesInChapter,
+} = require('./places');
+const text = require('./text');
+
+const id = z.guid().toLowerCase();
+
+const placeFields = {
+  book: z.int().min(1).max(BOOKS.length),
+  chapter: z.int().min(1),
+};
+
+const place = z
+  .object(placeFields)
+  .refine(({book, chapter}) => chapter <= chaptersInBook(book), {
+    path: ['chapter'],
+    error: 'is past the end of the book',
+    abort: true,
+  });
+
+const verseRef = z
+  .object({...placeFields, verse: z.int().min(1)})
+  .refine((ref) => ref.verse <= versesInChapter(ref), 'is not in the Bible');
+
+const code = z
+  .string()
+  .superRefine((typed, context) => {
+    const found = findCodes(typed).length;
+    if (found !== 1) {
+      context.addIssue({
+        code: 'custom',
+        message: found ? 'holds more than one code' : 'must be six digits',
+        params: {problem: found ? 'manyCodes' : 'noCode'},
+      });
+    }
+  })
+  .overwrite((typed) => findCodes(typed)[0] ?? typed)
+  .describe('Six digits, or text that holds them, such as an invitation');
+
+const newUser = z.object({nickname: text.nickname});
+
+const userChanges = z
+  .object({
+    nickname: text.nickname,
+    fontSize: z.enum(['S', 'M', 'L']),
+    themeId: z
+      .int()
+      .min(0)
+      .max(LIMITS.themes - 1),
+  })
+  .partial();
+
+const newRoom = z
+  .object({
+    clientId: id,
+    name: text.roomName,
+    rangeStart: place,
+    rangeEnd: place,
+  })
+  .refine(({rangeStart, rangeEnd}) => countChapters(rangeStart, rangeEnd) > 0, {
+    path: ['rangeEnd'],
+    error: 'must not be before rangeStart',
+    params: {problem: 'endBeforeStart'},
+  });
+
+const joinRoom = z.object({code, nickname: text.nickname});
+
+const timerEvent = z.object({
+  clientId: id,
+  at: z.iso.datetime({offset: true}).optional(),
+  timeZone: z.string().optional(),
+});
+
+const newMeditation = z.object({
+  clientId: id,
+  body: text.meditationBody,
+  verseRef: verseRef.nullish(),
+  quoteText: text.quoteText.nullish(),
+});
+
+const meditationChanges = z.object({body: text.meditationBody});
+
+const newEncouragement = z.object({missionId: id, toId: id});
+
+module.exports = {
+  id,
+  newUser,
+  userChanges,
+  newRoom,
+  joinRoom,
+  timerEvent,
+  newMeditation,
+  meditationChanges,
+  newEncouragement,
+};
