@@ -1,0 +1,10 @@
+const phone = require('../../jest/phone');
+
+module.exports = {
+  activateKeepAwake() {
+    phone.isScreenKeptAwake = true;
+  },
+  deactivateKeepAwake() {
+    phone.isScreenKeptAwake = false;
+  },
+};

@@ -1,0 +1,5 @@
+import {version} from '../../package.json';
+
+export const serverUrl = window.location.origin;
+export const sentryDsn = null;
+export const appVersion = version;

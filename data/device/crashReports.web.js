@@ -1,0 +1,3 @@
+// The preview sends no reports.
+export const startCrashReports = () => {};
+export const reportCrash = (error) => console.error(error);

@@ -1,0 +1,83 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
+import {Linking, Platform} from 'react-native';
+
+const CHANNEL_ID = 'rooms';
+
+const allows = ({authorizationStatus}) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
+const toNotifee = ({id, title, body, roomId}) => ({
+  id,
+  title,
+  body,
+  data: roomId ? {roomId} : {},
+  android: {
+    channelId: CHANNEL_ID,
+    smallIcon: 'ic_notification',
+    // Without it, a tap does not open the app.
+    pressAction: {id: 'default'},
+  },
+  ios: {sound: 'default'},
+});
+
+const tapOn = ({id, data}) => ({id, roomId: data?.roomId});
+
+export default {
+  async register({channelName}) {
+    await notifee.createChannel({
+      id: CHANNEL_ID,
+      name: channelName,
+      importance: AndroidImportance.HIGH,
+      sound: 'default',
+    });
+    return allows(await notifee.requestPermission());
+  },
+
+  async isAllowed() {
+    return (
+      allows(await notifee.getNotificationSettings()) &&
+      !(await notifee.isChannelBlocked(CHANNEL_ID))
+    );
+  },
+
+  async show(notification) {
+    await notifee.displayNotification(toNotifee(notification));
+  },
+
+  async schedule({at, ...notification}) {
+    await notifee.createTriggerNotification(toNotifee(notification), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: at,
+      // Inexact, so it needs no permission, yet it fires on a dozing phone.
+      alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+    });
+  },
+
+  scheduledIds: () => notifee.getTriggerNotificationIds(),
+  cancel: (id) => notifee.cancelNotification(id),
+  cancelAll: () => notifee.cancelAllNotifications(),
+
+  openSystemSettings: () =>
+    Platform.OS === 'android'
+      ? notifee.openNotificationSettings()
+      : Linking.openSettings(),
+
+  listenForTaps(onTap) {
+    const onEvent = async ({type, detail}) => {
+      if (type === EventType.PRESS) onTap(tapOn(detail.notification));
+    };
+    notifee.onForegroundEvent(onEvent);
+    notifee.onBackgroundEvent(onEvent);
+  },
+
+  async readLaunchTap() {
+    const launch = await notifee.getInitialNotification();
+    return launch ? tapOn(launch.notification) : null;
+  },
+};
