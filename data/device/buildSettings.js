@@ -1,5 +1,5 @@
 import {TurboModuleRegistry} from 'react-native';
-import {version} from '../../package.json';
+import {version} from '../../app.json';
 
 const LOCAL_SERVER_PORT = 8080;
 

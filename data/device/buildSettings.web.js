@@ -1,4 +1,4 @@
-import {version} from '../../package.json';
+import {version} from '../../app.json';
 
 export const serverUrl = window.location.origin;
 export const sentryDsn = null;

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">함께 성경읽기</string>
+</resources>
