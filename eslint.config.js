@@ -2,18 +2,35 @@ const js = require('@eslint/js');
 const react = require('eslint-plugin-react');
 const reactHooks = require('eslint-plugin-react-hooks');
 const globals = require('globals');
+const hermes = require('./scripts/lint/hermes');
+const {forbidImports} = require('./scripts/lint/imports');
 
-const APP = [
-  'index.js',
-  'App.js',
-  '{components,data,logic,navigation,pages,styles}/**/*.js',
+const APP_FOLDERS = [
+  'components',
+  'data',
+  'logic',
+  'navigation',
+  'pages',
+  'styles',
 ];
+const APP = ['index.js', 'App.js', `{${APP_FOLDERS}}/**/*.js`];
+const ON_PHONES = [...APP, 'contract/**/*.js'];
+const IN_BROWSERS = ['**/*.web.js', 'web/index.js'];
 
 module.exports = [
-  {ignores: ['android', 'ios', 'assets', 'web/dist', 'test-results', '.data']},
+  {
+    ignores: [
+      'android',
+      'ios',
+      'assets',
+      'vendor',
+      'web/dist',
+      'test-results',
+      '.data',
+    ],
+  },
   js.configs.recommended,
   {
-    languageOptions: {globals: globals.node},
     rules: {
       eqeqeq: 'error',
       'prefer-const': 'error',
@@ -36,12 +53,34 @@ module.exports = [
       'react-hooks/exhaustive-deps': 'error',
     },
   },
+
+  // What each kind of file may use.
+  {
+    ignores: [...ON_PHONES, ...IN_BROWSERS],
+    languageOptions: {globals: globals.node},
+  },
+  {files: ON_PHONES, ignores: IN_BROWSERS, ...hermes},
+  {
+    files: [...IN_BROWSERS, 'e2e/**/*.js', 'bench/**/*.js'],
+    languageOptions: {globals: globals.browser},
+  },
   {
     files: ['{__tests__,__mocks__,jest}/**/*.js'],
     languageOptions: {globals: globals.jest},
   },
   {
-    files: ['**/*.web.js', '{web,e2e}/**/*.js'],
-    languageOptions: {globals: globals.browser},
+    // Babel replaces this file's two uses of it.
+    files: ['data/device/buildSettings.js'],
+    languageOptions: {globals: {process: 'readonly'}},
   },
+
+  // Imports run one way: pages → components, data, logic → contract ← server.
+  forbidImports([...APP, 'web/index.js'], ['server']),
+  forbidImports(['data/**/*.js'], ['server', 'pages', 'components']),
+  forbidImports(
+    ['{components,logic,styles}/**/*.js'],
+    ['server', 'pages', 'data', 'navigation'],
+  ),
+  forbidImports(['contract/**/*.js'], ['server', ...APP_FOLDERS]),
+  forbidImports(['server/**/*.js'], APP_FOLDERS),
 ];

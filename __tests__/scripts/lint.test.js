@@ -1,0 +1,56 @@
+const {Linter} = require('eslint');
+const config = require('../../eslint.config');
+const {ROOT} = require('../../scripts/paths');
+
+const brokenRules = (file, code) =>
+  new Linter({cwd: ROOT})
+    .verify(code, config, `${ROOT}/${file}`)
+    .map(({ruleId}) => ruleId);
+
+test.each([
+  ['App.js', "import './server/startServer';"],
+  ['pages/Room/Room.js', "require('../../server/rules');"],
+  ['data/rooms/store.js', "export * from '../../server/rules';"],
+  ['logic/plan.js', "import('../server/rules');"],
+  ['logic/plan.js', "import '../data/rooms/store';"],
+  ['components/buttons/Button.js', "import '../../pages/Home';"],
+  ['contract/text.js', "require('../logic/verses');"],
+  ['server/rules.js', "require('../logic/verses');"],
+])('%s may not %s', (file, code) => {
+  expect(brokenRules(file, code)).toEqual(['imports/one-way']);
+});
+
+test('a page may use everything below it', () => {
+  const code = [
+    'components/Card',
+    'data/rooms',
+    'logic/verses',
+    'contract/text',
+  ]
+    .map((file) => `import '../${file}';`)
+    .join('');
+  expect(brokenRules('pages/Home.js', code)).toEqual([]);
+});
+
+test.each([
+  'new Intl.Segmenter();',
+  'new Intl.PluralRules();',
+  'structuredClone({});',
+  "Buffer.from('');",
+  'new TextDecoder();',
+  'crypto.randomUUID();',
+  'process.exit();',
+  '[].toSorted();',
+  'Object.groupBy([], String);',
+  'new Map().values().map(String);',
+])('%s is refused where phones run it, and only there', (code) => {
+  expect(brokenRules('logic/plan.js', code)).toHaveLength(1);
+  expect(brokenRules('contract/text.js', code)).toHaveLength(1);
+  expect(brokenRules('server/rules.js', code)).toEqual([]);
+});
+
+test('only a web twin may use the browser', () => {
+  const code = 'document.title = window.name;';
+  expect(brokenRules('data/device/title.js', code)).toHaveLength(2);
+  expect(brokenRules('data/device/title.web.js', code)).toEqual([]);
+});
