@@ -9,7 +9,6 @@ async function setUp({keepText = false} = {}) {
   installFonts(FONTS_DIR);
   if (keepText && hasText(BIBLE_DIR)) return true;
   const source = chooseSource(process.env);
-  // On stderr, since `npm pack` prints the package's name on stdout.
   console.error(`Installing the Bible text from ${source}…`);
   try {
     await installText(source, BIBLE_DIR);

@@ -1,0 +1,119 @@
+const {execFileSync} = require('node:child_process');
+const fs = require('node:fs');
+const os = require('node:os');
+const path = require('node:path');
+const {devDependencies} = require('../../package.json');
+const {ROOT} = require('../../scripts/paths');
+
+const SERVER_URL = 'https://read.example.org';
+const HERMESC = path.join(
+  ROOT,
+  'node_modules/hermes-compiler/hermesc',
+  {linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin'}[os.platform()],
+  'hermesc',
+);
+
+const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'phone-builds-'));
+afterAll(() => fs.rmSync(scratch, {recursive: true}));
+
+const reactNative = (command, env) =>
+  execFileSync(
+    process.execPath,
+    ['node_modules/react-native/cli.js', ...command],
+    {
+      cwd: ROOT,
+      env: {...process.env, NODE_ENV: undefined, ...env},
+      encoding: 'utf8',
+      stdio: 'pipe',
+    },
+  );
+
+/** With the options that Gradle and Xcode pass for a release. */
+function bundle(platform, env) {
+  const file = path.join(scratch, `${platform}.js`);
+  reactNative(
+    [
+      'bundle',
+      '--entry-file=index.js',
+      '--dev=false',
+      '--minify=false',
+      `--platform=${platform}`,
+      `--bundle-output=${file}`,
+      `--sourcemap-output=${file}.map`,
+    ],
+    env,
+  );
+  return file;
+}
+
+const packageFile = (name, file) => path.join(ROOT, 'node_modules', name, file);
+const nativePackages = Object.keys(devDependencies).filter(
+  (name) =>
+    name !== 'react-native' && fs.existsSync(packageFile(name, 'android')),
+);
+
+test('a release for a server without HTTPS is refused', () => {
+  expect(() =>
+    bundle('android', {SERVER_URL: 'http://read.example.org'}),
+  ).toThrow('needs SERVER_URL to be an https:// address');
+});
+
+describe.each(['android', 'ios'])('%s', (platform) => {
+  let file, sources;
+
+  beforeAll(() => {
+    file = bundle(platform, {SERVER_URL});
+    sources = JSON.parse(fs.readFileSync(`${file}.map`, 'utf8')).sources.map(
+      (source) => path.relative(ROOT, source),
+    );
+  });
+
+  test('the bundle holds the app, the 66 books and the server’s address', () => {
+    expect(sources).toContain('App.js');
+    expect(
+      sources.filter((source) => /^assets.bible.\d+\.json$/.test(source)),
+    ).toHaveLength(66);
+    expect(fs.readFileSync(file, 'utf8').includes(SERVER_URL)).toBe(true);
+  });
+
+  test('it holds no server code and nothing of the preview', () => {
+    const foreign =
+      /^(server|scripts|web)\b|^(?!node_modules).*\.web\.js$|node_modules.(fastify|kysely|pg|react-native-web)\b/;
+    expect(sources.filter((source) => foreign.test(source))).toEqual([]);
+  });
+
+  test('Hermes compiles it to bytecode', () => {
+    execFileSync(HERMESC, [
+      '-O',
+      '-w',
+      '-emit-binary',
+      '-out',
+      `${file}.hbc`,
+      file,
+    ]);
+    expect(fs.statSync(`${file}.hbc`).size).toBeGreaterThan(1_000_000);
+  });
+
+  test('every native library is autolinked', () => {
+    const {dependencies} = JSON.parse(
+      reactNative(['config', `--platform=${platform}`]),
+    );
+    const linked = Object.keys(dependencies).filter(
+      (name) => dependencies[name].platforms[platform],
+    );
+    expect(linked).toContain('react-native-keychain');
+    expect(linked.sort()).toEqual(nativePackages.sort());
+  });
+
+  test('codegen writes the interface of every library that declares one', () => {
+    const out = path.join(scratch, `codegen-${platform}`);
+    reactNative(['codegen', `--platform=${platform}`, `--outputPath=${out}`]);
+    const written = fs.readdirSync(out, {recursive: true}).join('\n');
+    const specs = nativePackages.flatMap(
+      (name) =>
+        require(packageFile(name, 'package.json')).codegenConfig?.name ?? [],
+    );
+    expect(specs).toContain('RNKeychainSpec');
+    expect(specs.filter((spec) => !written.includes(spec))).toEqual([]);
+  });
+});

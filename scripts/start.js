@@ -1,0 +1,13 @@
+const {installWhenNeeded} = require('./install');
+const {preparePreview} = require('./prepare');
+
+installWhenNeeded();
+
+preparePreview().then(() => {
+  console.log(`
+To try it as two people, open the address below and create a room. Then open it
+in a private window, and join with the room's code. Ctrl-C stops the server.
+`);
+  // In this process, so that signals reach it.
+  require('../server/cli');
+});
