@@ -14,6 +14,8 @@ const page = (fields) =>
   });
 
 module.exports = {
+  health: z.object({status: z.literal('ok')}),
+  nothing: z.object({}),
   identity: z.object({user: shapes.user, token: z.string()}),
   user: z.object({user: shapes.user}),
   stats: z.object({

@@ -1,0 +1,56 @@
+const {randomUUID} = require('node:crypto');
+const {GENESIS} = require('./client');
+
+// A body that is valid on every route, since each drops what it does not know.
+const bodyFor = (ids) => ({
+  clientId: ids.clientId ?? randomUUID(),
+  nickname: 'Wren',
+  name: 'Evening',
+  ...GENESIS,
+  body: 'Amen',
+  code: ids.code,
+  missionId: ids.missions,
+  toId: ids.members,
+});
+
+/**
+ * A call to each route that the server itself lists. `ids` holds a value for
+ * each parameter by the segment before it, as `rooms` for /rooms/:id. A route
+ * with a parameter that is not there fails the test, so none can escape it.
+ */
+function callsToEveryRoute(server, ids) {
+  return server.routes.map((route) => ({
+    route,
+    call: route.replace(/\/([\w-]+)\/:\w+/g, (_, segment) => {
+      const value = {...ids, join: ids.code}[segment];
+      if (!value) throw new Error(`No id to try on ${route}`);
+      return `/${segment}/${value}`;
+    }),
+    body: /^(POST|PATCH|PUT) /.test(route) ? bodyFor(ids) : undefined,
+  }));
+}
+
+/** The calls that name one of `values`, in their path or as their subject. */
+const naming = (calls, values) =>
+  calls.filter(
+    ({route, call}) =>
+      route === 'POST /encouragements' ||
+      values.some((value) => call.includes(value)),
+  );
+
+/** All that a caller can tell from an answer, but the wall clock's `Date`. */
+const observed = ({status, headers: {date, ...headers}, text}) => ({
+  status,
+  headers,
+  text,
+});
+
+async function dumpTables(db) {
+  const dump = {};
+  for (const {name} of await db.introspection.getTables()) {
+    dump[name] = await db.selectFrom(name).selectAll().execute();
+  }
+  return dump;
+}
+
+module.exports = {callsToEveryRoute, dumpTables, naming, observed};

@@ -1,0 +1,91 @@
+// Servers for a test, on SQLite or else on TEST_DATABASE_URL's PostgreSQL.
+// Whatever a test starts here is stopped and deleted after it.
+
+const {setTimeout: sleep} = require('node:timers/promises');
+const {startServer} = require('../../server/startServer');
+const {gather, Person} = require('./client');
+const {spawnServer} = require('./processes');
+const {createStorage} = require('./storage');
+
+const POSTGRES = process.env.TEST_DATABASE_URL;
+const START = Date.parse('2027-03-01T09:00:00Z');
+
+const cleanUps = [];
+const afterThisTest = (cleanUp) => cleanUps.push(cleanUp);
+
+afterEach(async () => {
+  while (cleanUps.length > 0) await cleanUps.pop()();
+});
+
+async function emptyStorage(adminUrl = POSTGRES) {
+  const storage = await createStorage(adminUrl);
+  afterThisTest(storage.drop);
+  return storage;
+}
+
+async function startProcess(env) {
+  const server = await spawnServer(env);
+  afterThisTest(() => server.stop('SIGKILL'));
+  return server;
+}
+
+/** A server with a clock that stands still, and missions of two chapters. */
+async function startWorld({env, storage, ...options} = {}) {
+  const world = {
+    storage: storage ?? (await emptyStorage()),
+    time: START,
+    logs: [],
+    advance: (ms) => (world.time += ms),
+    iso: (offsetMs = 0) => new Date(world.time + offsetMs).toISOString(),
+    signUp: (nickname = 'Lark', address) =>
+      Person.signUp(world, nickname, address),
+    gather: (size, details) => gather(world, size, details),
+    async start() {
+      const server = await startServer({
+        env: {PORT: '0', ...world.storage.env, ...env},
+        now: () => world.time,
+        drawLength: () => 2,
+        logStream: {write: (line) => world.logs.push(line)},
+        ...options,
+      });
+      afterThisTest(server.close);
+      return Object.assign(world, server);
+    },
+    async restart() {
+      await world.close();
+      await world.start();
+    },
+  };
+  return world.start();
+}
+
+/** Polls, for what happens in the server's own time. Jest's timeout ends it. */
+async function eventually(check) {
+  let ended = false;
+  afterThisTest(() => (ended = true));
+  while (!ended && !(await check())) await sleep(20);
+}
+
+/** An answer as its status and error code, such as '404 NOT_FOUND' or '200'. */
+const outcome = (answer) =>
+  answer.status < 400
+    ? String(answer.status)
+    : `${answer.status} ${answer.body.code}`;
+
+function tally(values) {
+  const counts = {};
+  for (const value of values) counts[value] = (counts[value] ?? 0) + 1;
+  return counts;
+}
+
+module.exports = {
+  POSTGRES,
+  afterThisTest,
+  eventually,
+  onPostgres: POSTGRES ? describe : describe.skip,
+  outcome,
+  startWorld,
+  tally,
+  startProcess,
+  emptyStorage,
+};

@@ -1,0 +1,31 @@
+const {Migrator} = require('kysely');
+const {StartupError} = require('../StartupError');
+
+// Add to the end, and never change one that has been released.
+const MIGRATIONS = {
+  '001-initial': require('./migrations/001-initial'),
+};
+
+// How Kysely reports a migration that has run but is not in our list.
+const UNKNOWN_MIGRATION = /previously executed migration (\S+) is missing/;
+
+async function migrate({kysely, dialect}) {
+  const getMigrations = async () =>
+    Object.fromEntries(
+      Object.entries(MIGRATIONS).map(([name, up]) => [
+        name,
+        {up: (db) => up(db, dialect)},
+      ]),
+    );
+  const migrator = new Migrator({db: kysely, provider: {getMigrations}});
+  const {error} = await migrator.migrateToLatest();
+  const unknown = error?.message?.match(UNKNOWN_MIGRATION);
+  if (unknown) {
+    throw new StartupError(
+      `The database is from a newer release (migration ${unknown[1]}). Upgrade group-bible-reading, or restore an older backup.`,
+    );
+  }
+  if (error) throw error;
+}
+
+module.exports = {migrate};

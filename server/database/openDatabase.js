@@ -1,0 +1,31 @@
+const {StartupError} = require('../StartupError');
+const {migrate} = require('./migrate');
+const {openPostgres} = require('./postgres');
+const {openSqlite} = require('./sqlite');
+
+/**
+ * Both databases come as the same object:
+ * - `read` and `dialect` make it a session for statements that only read;
+ * - `transact(work)` resolves once what `work(session)` wrote is durable;
+ * - `publish(messages)` reaches the sockets of every process;
+ * - `scrub()` wipes deleted rows from the database's own files.
+ */
+async function openDatabase(options) {
+  const {databaseUrl, inMemory, sqliteFile} = options;
+  const onPostgres = databaseUrl && !inMemory;
+  let database;
+  try {
+    database = onPostgres ? await openPostgres(options) : openSqlite(options);
+    await migrate(database);
+    return database;
+  } catch (error) {
+    await database?.close();
+    if (error instanceof StartupError) throw error;
+    const which = onPostgres ? 'DATABASE_URL' : `${sqliteFile} (DATA_DIR)`;
+    throw new StartupError(
+      `Cannot open the database at ${which}: ${error.message || error.code}`,
+    );
+  }
+}
+
+module.exports = {openDatabase};

@@ -1,0 +1,120 @@
+const {Kysely, PostgresDialect} = require('kysely');
+const {jsonArrayFrom, jsonObjectFrom} = require('kysely/helpers/postgres');
+const pg = require('pg');
+const {SECOND} = require('../../contract/limits');
+const {startRelay} = require('../live/relay');
+
+const TIMEOUT_MS = 10 * SECOND;
+const DEADLOCK = '40P01';
+const DEADLOCK_RETRIES = 5;
+
+// Rows come as they do from SQLite: times as numbers, and JSON as text.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.JSON, String);
+
+function createPool(config, log) {
+  const pool = new pg.Pool(config);
+  pool.on('error', (err) => log.warn({err}, 'Lost a database connection'));
+  // A connection in use reports its loss through the queries that fail.
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
+
+/** Statements sent in one tick leave in one packet, and wait for no answer. */
+function send(client, query) {
+  const {stream} = client.connection;
+  if (!stream.writableCorked) {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+  return client.query(query);
+}
+
+async function runTransaction(client, dialect, work) {
+  const sent = [];
+  let failure;
+  const track = (query) => {
+    const answer = send(client, query);
+    sent.push(answer.catch((error) => (failure ??= error)));
+    return answer;
+  };
+  try {
+    track('begin');
+    const result = await work({
+      dialect,
+      read: async (query) => (await track(query)).rows,
+      write: (query) => void track(query),
+    });
+    // After a failed statement, PostgreSQL takes this as a rollback.
+    track('commit');
+    await Promise.all(sent);
+    if (failure) throw failure;
+    return result;
+  } catch (error) {
+    // Later statements only say that the transaction was aborted.
+    const cause = failure ?? error;
+    await track('rollback').catch(() => client.end());
+    throw cause;
+  }
+}
+
+async function openPostgres({databaseUrl, sockets, log}) {
+  const config = {
+    connectionString: databaseUrl,
+    application_name: 'group-bible-reading',
+    connectionTimeoutMillis: TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  };
+  const timed = {
+    ...config,
+    query_timeout: TIMEOUT_MS,
+    // Frees the locks of a process that hangs or is cut off.
+    idle_in_transaction_session_timeout: TIMEOUT_MS,
+  };
+  const relay = await startRelay({config: timed, sockets, log});
+  const pool = createPool({...timed, pipeline: true}, log);
+  // Migrations may take as long as they need.
+  const kysely = new Kysely({
+    dialect: new PostgresDialect({pool: createPool({...config, max: 2}, log)}),
+  });
+  const dialect = {
+    builder: kysely,
+    jsonArrayFrom,
+    jsonObjectFrom,
+    // Unlike FOR UPDATE, this lets others insert rows that refer to the row.
+    lockRows: (select) => select.forNoKeyUpdate(),
+    storeByKey: (table) => table,
+  };
+
+  async function transact(work, retries = DEADLOCK_RETRIES) {
+    const client = await pool.connect();
+    try {
+      return await runTransaction(client, dialect, work);
+    } catch (error) {
+      if (error.code !== DEADLOCK || retries === 0) throw error;
+    } finally {
+      client.release();
+    }
+    return transact(work, retries - 1);
+  }
+
+  return {
+    kysely,
+    dialect,
+    read: async (query) => (await pool.query(query)).rows,
+    transact,
+    publish(messages) {
+      sockets.deliver(messages);
+      relay.send(messages);
+    },
+    // PostgreSQL's own vacuum reclaims deleted rows.
+    scrub() {},
+    async close() {
+      await Promise.all([relay.stop(), pool.end(), kysely.destroy()]);
+    },
+  };
+}
+
+module.exports = {openPostgres};

@@ -1,0 +1,31 @@
+const {LIMITS} = require('../../contract/limits');
+const {Refusal} = require('../Refusal');
+
+function describeInvalid({validation: [issue], validationContext}) {
+  const field = issue.instancePath.slice(1).replaceAll('/', '.');
+  return `${field || validationContext}: ${issue.message}`;
+}
+
+/** Undefined when the fault is the server's. */
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.validation) return new Refusal('INVALID', describeInvalid(error));
+  if (error.statusCode === 413) {
+    const message = `Body is too large (max ${LIMITS.bodyBytes / 1024} KB)`;
+    return new Refusal('TOO_LARGE', message, {limit: 'body'});
+  }
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new Refusal('INVALID', error.message);
+  }
+}
+
+function answerError(error, request, reply) {
+  const refusal = asRefusal(error);
+  if (!refusal) request.log.error({err: error, req: request}, 'Request failed');
+  const {statusCode, code, message, limit, retryAfterSeconds} =
+    refusal ?? new Refusal('SERVER_ERROR');
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  reply.code(statusCode).send({code, message, limit});
+}
+
+module.exports = {answerError};

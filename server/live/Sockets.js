@@ -1,0 +1,84 @@
+const {clearInterval, setInterval} = require('node:timers');
+const {socketEvent} = require('../../contract/events');
+
+const MISSED_PONGS = 2;
+const CLOSE = {goingAway: 1001, restart: 1012, sessionExpired: 4401};
+
+/** The schema drops any field that it does not list. */
+const toFrame = (event) => JSON.stringify(socketEvent.parse(event));
+
+/** This process's open sockets, by user. */
+class Sockets {
+  #byUser = new Map();
+  #options;
+
+  constructor(options) {
+    this.#options = options;
+  }
+
+  countOf(userId) {
+    return this.#of(userId).length;
+  }
+
+  add(userId, socket) {
+    this.#byUser.set(userId, [...this.#of(userId), socket]);
+    let missedPongs = 0;
+    // A timer each, so that heartbeats are spread as the arrivals were.
+    const timer = setInterval(() => {
+      if (missedPongs++ >= MISSED_PONGS) return socket.terminate();
+      socket.ping();
+      this.#sendHeartbeat(userId, socket);
+    }, this.#options.heartbeatMs);
+    socket.on('pong', () => (missedPongs = 0));
+    socket.on('close', () => {
+      clearInterval(timer);
+      const others = this.#of(userId).filter((other) => other !== socket);
+      if (others.length > 0) this.#byUser.set(userId, others);
+      else this.#byUser.delete(userId);
+    });
+  }
+
+  /**
+   * A message is `{to, frame}`, or `{to}` alone to close those users' sockets.
+   * Its transaction chose the recipients, so there are no subscriptions to end.
+   */
+  deliver(messages) {
+    for (const {to, frame} of messages) {
+      for (const userId of to) {
+        for (const socket of this.#of(userId)) {
+          if (frame) socket.send(frame);
+          else socket.close(CLOSE.sessionExpired);
+        }
+      }
+    }
+  }
+
+  /** Apps reconnect, and then fetch whatever they may have missed. */
+  askToReconnect() {
+    this.#closeAll(CLOSE.restart);
+  }
+
+  shutDown() {
+    this.#closeAll(CLOSE.goingAway);
+  }
+
+  #of(userId) {
+    return this.#byUser.get(userId) ?? [];
+  }
+
+  #closeAll(code) {
+    for (const socket of [...this.#byUser.values()].flat()) socket.close(code);
+  }
+
+  async #sendHeartbeat(userId, socket) {
+    try {
+      const versions = await this.#options.findVersions(userId);
+      if (versions) socket.send(toFrame({type: 'heartbeat', versions}));
+      else socket.close(CLOSE.sessionExpired);
+    } catch (err) {
+      this.#options.log.warn({err}, 'Could not send a heartbeat');
+    }
+  }
+}
+
+module.exports = {Sockets, toFrame};

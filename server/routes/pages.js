@@ -1,0 +1,37 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const {findCodes} = require('../../contract/invitation');
+const {renderInvitation} = require('../http/invitationPage');
+const {Refusal} = require('../Refusal');
+
+const PREVIEW = path.join(__dirname, '..', '..', 'web', 'dist');
+const NO_PREVIEW =
+  'The API is running, but the browser preview has not been built.\n' +
+  'Run "npm start" in the project\'s folder to build it.\n';
+
+const page = {schema: {hide: true}};
+
+module.exports = async function pages(app) {
+  await app.register(require('@fastify/static'), {
+    root: PREVIEW,
+    preCompressed: true,
+  });
+
+  app.get('/', page, (request, reply) =>
+    fs.existsSync(path.join(PREVIEW, 'index.html'))
+      ? reply.sendFile('index.html')
+      : reply.type('text/plain; charset=utf-8').send(NO_PREVIEW),
+  );
+
+  app.get('/join/:code', page, (request, reply) => {
+    // A chat app may take the punctuation after a link as part of it.
+    const codes = findCodes(request.params.code);
+    if (codes.length !== 1) throw new Refusal('NOT_FOUND');
+    reply.type('text/html; charset=utf-8').header('vary', 'accept-language');
+    return renderInvitation({
+      code: codes[0],
+      acceptLanguage: request.headers['accept-language'],
+      installUrl: app.context.settings.installUrl,
+    });
+  });
+};

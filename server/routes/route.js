@@ -1,0 +1,24 @@
+const {z} = require('zod');
+
+const NO_CONTENT = {204: z.undefined().describe('Done')};
+
+/**
+ * Declares a call of the API. `answer` maps its one status of success to a
+ * schema, and whatever `handle(request)` gives is sent through that schema.
+ */
+function route(app, call, {answer = NO_CONTENT, handle, ...schema}) {
+  const [method, url] = call.split(' ');
+  const status = Number(Object.keys(answer)[0]);
+  app.route({
+    method,
+    url,
+    schema: {...schema, response: {...answer}},
+    async handler(request, reply) {
+      const body = await handle(request);
+      reply.code(status);
+      return body;
+    },
+  });
+}
+
+module.exports = {route};

@@ -1,0 +1,108 @@
+const {toFrame} = require('../live/Sockets');
+const {Refusal} = require('../Refusal');
+const rooms = require('../sql/rooms');
+const users = require('../sql/users');
+const {requireSettled} = require('./access');
+const {showTime} = require('./views');
+
+const memberIds = (room) => room.members.map(({userId}) => userId);
+
+/**
+ * One transaction: the rooms that it has locked, and what it will tell whom
+ * once it has committed. Locks are taken in one order: the acting user, their
+ * attempts, rooms by id, and last the notices' counter.
+ */
+class Change {
+  rooms = [];
+  messages = [];
+  notices = [];
+  #context;
+
+  constructor(context, session) {
+    this.#context = context;
+    this.session = session;
+    this.now = context.now();
+  }
+
+  async lockUser(id) {
+    const user = await users.lock(this.session, {id});
+    if (!user) throw new Refusal('SESSION_EXPIRED');
+    return user;
+  }
+
+  /** Reads after the lock is held, and only then looks at the clock. */
+  async lockRoomEvenIfDue({roomId = null, missionId = null, userId = null}) {
+    const [, room] = await Promise.all([
+      rooms.lock(this.session, {roomId, missionId}),
+      rooms.findWithMembers(this.session, {roomId, missionId, userId}),
+    ]);
+    this.now = this.#context.now();
+    if (room)
+      this.rooms.push(Object.assign(room, {savedVersion: room.version}));
+    return room;
+  }
+
+  async lockRoom(target) {
+    const room = await this.lockRoomEvenIfDue(target);
+    requireSettled(room, this.now);
+    return room;
+  }
+
+  /** Locks the acting user and then the room, which may be undefined. */
+  async enter(target) {
+    const [, room] = await Promise.all([
+      this.lockUser(target.userId),
+      this.lockRoom(target),
+    ]);
+    return room;
+  }
+
+  /** Tells those who are in `room.members` now, with the room's next version. */
+  announce(room, event) {
+    const version = ++room.version;
+    this.#send(memberIds(room), {...event, roomId: room.id, version});
+  }
+
+  /** Announces, and keeps it as a notice for `toId` or else for them all. */
+  announceAndKeep(room, event, {toId} = {}) {
+    const version = ++room.version;
+    this.#sendAndKeep(memberIds(room), room, {...event, version}, {toId});
+  }
+
+  /** A notice from one member to another, or else to all the others. */
+  notify(room, event, {fromId, toId}) {
+    const to = toId ? [toId] : memberIds(room).filter((id) => id !== fromId);
+    if (to.length > 0) this.#sendAndKeep(to, room, event, {fromId, toId});
+  }
+
+  closeSocketsOf(userId) {
+    this.messages.push({to: [userId]});
+  }
+
+  #send(to, event) {
+    const frame = toFrame(event);
+    this.messages.push({to, frame});
+    return frame;
+  }
+
+  #sendAndKeep(to, room, event, {fromId = null, toId = null}) {
+    const frame = this.#send(to, {
+      ...event,
+      roomId: room.id,
+      roomName: room.name,
+      noticeId: this.#context.drawId(),
+      createdAt: showTime(this.now),
+    });
+    this.notices.push({
+      roomId: room.id,
+      roomVersion: room.version,
+      fromId,
+      toId,
+      type: event.type,
+      event: frame,
+      createdAt: this.now,
+    });
+  }
+}
+
+module.exports = {Change};

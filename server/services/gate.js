@@ -1,0 +1,77 @@
+const {LIMITS} = require('../../contract/limits');
+const {chooseHost, decideGate, scheduleFrom} = require('../rules/gate');
+const codes = require('../sql/codes');
+const lockedMissions = require('../sql/lockedMissions');
+const memberships = require('../sql/memberships');
+const missions = require('../sql/missions');
+const {dismissMember} = require('./departures');
+const {showMission} = require('./views');
+
+async function openNextMission({session, now}, room) {
+  room.missionIndex += 1;
+  room.lockedMissionCount -= 1;
+  room.mission = await lockedMissions.open(session, {
+    roomId: room.id,
+    index: room.missionIndex,
+    ...scheduleFrom(now),
+  });
+}
+
+function completeRoom({session, now}, room) {
+  room.completedAt = now;
+  room.lockedMissionCount = 0;
+  lockedMissions.discard(session, {roomId: room.id});
+  codes.freeLater(session, {
+    roomId: room.id,
+    freeAt: now + LIMITS.finishedCodeMs,
+  });
+}
+
+function closeMission(change, room, {reason, missed, removed}) {
+  const {session, now} = change;
+  const {id, index} = room.mission;
+  missions.close(session, {id, closedAt: now, closeReason: reason});
+  if (missed.length === 0) return;
+  for (const {userId, missCount} of missed) {
+    memberships.recordMiss(session, {
+      roomId: room.id,
+      userId,
+      missCount: missCount + 1,
+      lastMissedIndex: index,
+    });
+  }
+  change.announce(room, {
+    type: 'mission_missed',
+    missionId: id,
+    userIds: missed.map(({userId}) => userId),
+  });
+  for (const {userId} of removed) dismissMember(change, room, userId, 'misses');
+}
+
+/** Carries out what the gate decides for a locked room, and passes hosting on. */
+async function runGate(change, room) {
+  const verdict = decideGate(room, change.now);
+  if (verdict) closeMission(change, room, verdict);
+
+  const ends =
+    verdict && (room.members.length === 0 || room.lockedMissionCount === 0);
+  if (ends) completeRoom(change, room);
+
+  const hostId = chooseHost(room);
+  if (ends || hostId !== room.hostId) {
+    room.hostId = hostId;
+    change.announce(room, {type: 'room_changed'});
+  }
+
+  if (verdict && !ends) {
+    await openNextMission(change, room);
+    change.announceAndKeep(room, {
+      type: 'mission_opened',
+      mission: showMission(room.mission),
+      lockedMissionCount: room.lockedMissionCount,
+      reason: verdict.reason,
+    });
+  }
+}
+
+module.exports = {runGate, openNextMission};

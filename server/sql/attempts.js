@@ -1,0 +1,19 @@
+const {first, remove, update, write} = require('../database/statement');
+
+module.exports = {
+  /** The update changes nothing, but locks the row. */
+  lock: first(
+    (db, {key}) =>
+      db
+        .insertInto('attempts')
+        .values({key, times: '[]', expiresAt: 0})
+        .onConflict((conflict) => conflict.column('key').doUpdateSet({key}))
+        .returning('times'),
+    {json: ['times']},
+  ),
+  save: update('attempts', ['key'], ['times', 'expiresAt']),
+  remove: remove('attempts', ['key']),
+  deleteExpired: write((db, {now}) =>
+    db.deleteFrom('attempts').where('expiresAt', '<=', now),
+  ),
+};

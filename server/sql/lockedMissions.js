@@ -1,0 +1,36 @@
+// The only module that touches missions yet to open. They have a table of their
+// own, so no other query can come upon one. It gives out how many there are,
+// and the next one as it opens.
+
+const {first, insert, remove} = require('../database/statement');
+const {planMissions} = require('../rules/missionPlan');
+const missions = require('./missions');
+
+const COLUMNS = ['id', 'roomId', 'index', 'firstChapter', 'chapterCount'];
+
+const insertOne = insert('lockedMissions', COLUMNS);
+
+const take = first((db, {roomId, index}) =>
+  db
+    .deleteFrom('lockedMissions')
+    .where((eb) => eb.and({roomId, index}))
+    .returning(COLUMNS),
+);
+
+/** Splits a new room's range into locked missions, and returns their count. */
+function plan(session, room, {drawId, drawLength}) {
+  const planned = planMissions(room, drawLength);
+  for (const mission of planned) {
+    insertOne(session, {...mission, id: drawId(), roomId: room.id});
+  }
+  return planned.length;
+}
+
+async function open(session, {roomId, index, openedAt, deadlineAt}) {
+  const taken = await take(session, {roomId, index});
+  const mission = {...taken, openedAt, deadlineAt, closedAt: null};
+  missions.insert(session, mission);
+  return mission;
+}
+
+module.exports = {plan, open, discard: remove('lockedMissions', ['roomId'])};

@@ -1,0 +1,69 @@
+const {all, first, insert, update} = require('../database/statement');
+
+const OPENING = [
+  'id',
+  'roomId',
+  'index',
+  'firstChapter',
+  'chapterCount',
+  'openedAt',
+  'deadlineAt',
+];
+const CLOSING = ['closedAt', 'closeReason'];
+
+// Only open and closed missions are in this table: see `lockedMissions`.
+const selectMissions = (db) =>
+  db
+    .selectFrom('missions')
+    .select([...OPENING, ...CLOSING].map((column) => `missions.${column}`));
+
+/** With the user's progress, which is all null before their first Start. */
+const selectWithProgress = (db, userId) =>
+  selectMissions(db)
+    .leftJoin('progress', (join) =>
+      join
+        .onRef('progress.missionId', '=', 'missions.id')
+        .on('progress.userId', '=', userId),
+    )
+    .select(['state', 'activeSeconds', 'lastStartedAt', 'lastEventAt', 'late']);
+
+const selectFinishers = (db) =>
+  db
+    .selectFrom('progress as theirs')
+    .innerJoin('memberships', (join) =>
+      join
+        .onRef('memberships.roomId', '=', 'missions.roomId')
+        .onRef('memberships.userId', '=', 'theirs.userId'),
+    )
+    .select(['theirs.userId', 'memberships.nickname'])
+    .whereRef('theirs.missionId', '=', 'missions.id')
+    .where('theirs.state', '=', 'finished')
+    .where('theirs.late', '=', 0)
+    .orderBy('memberships.joinedVersion');
+
+module.exports = {
+  selectMissions,
+  insert: insert('missions', OPENING),
+  close: update('missions', ['id'], CLOSING),
+  findWithProgress: first((db, {missionId, userId}) =>
+    selectWithProgress(db, userId).where('missions.id', '=', missionId),
+  ),
+  findHistory: all(
+    (db, {roomId, userId, before, limit}, {jsonArrayFrom}) =>
+      selectWithProgress(db, userId)
+        .select(jsonArrayFrom(selectFinishers(db)).as('finishers'))
+        .where('missions.roomId', '=', roomId)
+        .where('missions.index', '<', before)
+        .orderBy('missions.index', 'desc')
+        .limit(limit),
+    {json: ['finishers']},
+  ),
+  findDue: all((db, {now}) =>
+    db
+      .selectFrom('missions')
+      .select('roomId')
+      .where('closedAt', 'is', null)
+      .where('deadlineAt', '<=', now)
+      .orderBy('deadlineAt'),
+  ),
+};

@@ -1,0 +1,9 @@
+const {upsert} = require('../database/statement');
+
+module.exports = {
+  save: upsert(
+    'progress',
+    ['missionId', 'userId'],
+    ['state', 'activeSeconds', 'lastStartedAt', 'lastEventAt', 'late'],
+  ),
+};

@@ -1,0 +1,58 @@
+const {all, first, include, insert, write} = require('../database/statement');
+
+module.exports = {
+  insertSession: insert('readingSessions', [
+    'id',
+    'userId',
+    'missionId',
+    'startedAt',
+    'endedAt',
+    'seconds',
+  ]),
+  /** The user's sessions that ended after the running one on a mission began. */
+  findSessionsDuring: all((db, {userId, missionId}) =>
+    db
+      .selectFrom('readingSessions')
+      .select(['startedAt', 'endedAt'])
+      .where('userId', '=', userId)
+      .where('endedAt', '>', (eb) =>
+        eb
+          .selectFrom('progress')
+          .select('lastStartedAt')
+          .where((where) => where.and({missionId, userId})),
+      ),
+  ),
+  addToTotals: write((db, {userId, seconds, missions}) =>
+    db
+      .updateTable('users')
+      .set((eb) => ({
+        totalSeconds: eb('totalSeconds', '+', seconds),
+        completedMissions: eb('completedMissions', '+', missions),
+      }))
+      .where('id', '=', userId),
+  ),
+  addDay: include('readDays', ['userId', 'day']),
+  addChapter: include('readChapters', ['userId', 'chapter']),
+  find: first(
+    (db, {userId}, {jsonArrayFrom}) => {
+      const listOf = (table, column) =>
+        jsonArrayFrom(
+          db
+            .selectFrom(table)
+            .select(column)
+            .where('userId', '=', userId)
+            .orderBy(column),
+        );
+      return db
+        .selectFrom('users')
+        .select([
+          'totalSeconds',
+          'completedMissions',
+          listOf('readDays', 'day').as('days'),
+          listOf('readChapters', 'chapter').as('chapters'),
+        ])
+        .where('id', '=', userId);
+    },
+    {json: ['days', 'chapters']},
+  ),
+};

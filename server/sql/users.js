@@ -1,0 +1,24 @@
+const {first, insert, remove, update} = require('../database/statement');
+
+const PROFILE = ['nickname', 'fontSize', 'themeId'];
+
+const selectProfile = (db) => db.selectFrom('users').select(['id', ...PROFILE]);
+
+module.exports = {
+  insert: insert('users', [
+    'id',
+    'tokenHash',
+    ...PROFILE,
+    'totalSeconds',
+    'completedMissions',
+    'createdAt',
+  ]),
+  findByToken: first((db, {tokenHash}) =>
+    selectProfile(db).where('tokenHash', '=', tokenHash),
+  ),
+  lock: first((db, {id}, {lockRows}) =>
+    lockRows(selectProfile(db).where('id', '=', id)),
+  ),
+  saveProfile: update('users', ['id'], PROFILE),
+  remove: remove('users', ['id']),
+};
