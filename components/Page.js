@@ -1,0 +1,82 @@
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import useTranslator from '../logic/localization/useTranslator';
+import {SPACE} from '../styles/metrics';
+import {themedStyles} from '../styles/theming';
+import GlyphButton from './buttons/GlyphButton';
+import Label from './text/Label';
+
+/**
+ * A screen: the coloured header, then content that scrolls clear of the keyboard
+ * (or, with `list`, scrolls by itself), then a `footer` that stays in place.
+ */
+export default function Page({
+  title,
+  onBack,
+  action,
+  list,
+  footer,
+  refreshControl,
+  children,
+  testID,
+}) {
+  const t = useTranslator();
+  const styles = useStyles();
+  const {top, left, right} = useSafeAreaInsets();
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      testID={testID}
+      style={[styles.page, {paddingLeft: left, paddingRight: right}]}>
+      <View style={[styles.header, {paddingTop: top + 8}]}>
+        {onBack ? (
+          <GlyphButton
+            icon="arrow-back"
+            label={t('common.back')}
+            onPress={onBack}
+            testID={`${testID}.back`}
+          />
+        ) : null}
+        <Label
+          role="heading"
+          kind="title"
+          maxFontSizeMultiplier={1.4}
+          style={[styles.title, !onBack && styles.indented]}
+          testID={`${testID}.title`}>
+          {title}
+        </Label>
+        {action ? <GlyphButton boxed {...action} /> : null}
+      </View>
+      {list ? (
+        <View style={styles.fill}>{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          style={styles.fill}
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
+      {footer}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  page: {flex: 1, backgroundColor: theme.page},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingBottom: 8,
+    paddingLeft: 4,
+    paddingRight: SPACE,
+    backgroundColor: theme.bar,
+  },
+  title: {flex: 1, paddingVertical: 8.5},
+  indented: {marginLeft: SPACE},
+  fill: {flex: 1},
+  content: {flexGrow: 1, padding: SPACE, gap: SPACE},
+}));

@@ -1,0 +1,84 @@
+import {ActivityIndicator, Pressable} from 'react-native';
+import {PRESSED, RADIUS, SPACE, TOUCH} from '../../styles/metrics';
+import {raised, themedStyles, useTheme} from '../../styles/theming';
+import Icon from '../Icon';
+import Label from '../text/Label';
+
+const TONES = {
+  filled: 'onAccent',
+  light: 'accent',
+  outline: 'accent',
+  danger: 'danger',
+  disabled: 'muted',
+};
+
+export default function Button({
+  kind = 'filled',
+  icon,
+  label,
+  compact,
+  busy = false,
+  disabled = false,
+  onPress,
+  style,
+  ...props
+}) {
+  const theme = useTheme();
+  const styles = useStyles();
+  const look = disabled ? 'disabled' : kind;
+  const tone = TONES[look];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({pressed}) => [
+        styles.button,
+        styles[look],
+        compact && styles.compact,
+        style,
+        pressed && PRESSED,
+      ]}
+      {...props}>
+      {busy ? <ActivityIndicator aria-hidden color={theme[tone]} /> : null}
+      {icon && !busy ? <Icon name={icon} tone={tone} size={22} /> : null}
+      <Label
+        kind={compact ? 'smallStrong' : 'strong'}
+        tone={tone}
+        style={styles.label}>
+        {label}
+      </Label>
+    </Pressable>
+  );
+}
+
+const outlined = (theme, role) => ({
+  backgroundColor: theme.card,
+  borderColor: theme[role],
+});
+
+const useStyles = themedStyles((theme) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 50,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE,
+    paddingVertical: 4,
+    borderRadius: RADIUS,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  compact: {minHeight: TOUCH, minWidth: 2 * TOUCH},
+  filled: raised(theme, 'accent'),
+  light: raised(theme),
+  outline: outlined(theme, 'accent'),
+  danger: outlined(theme, 'danger'),
+  disabled: {backgroundColor: theme.page},
+  label: {textAlign: 'center'},
+}));

@@ -1,0 +1,33 @@
+import PushService from '../../logic/notifications/PushService';
+import {currentTranslator} from '../account/profile';
+import {createStoredState} from '../storedState';
+
+/**
+ * `wanted` is the switch in Settings. `allowed` is the system's answer, and is
+ * null until we have asked: Android reports "denied" even before that.
+ */
+export const usePermission = createStoredState('notifications', {
+  wanted: true,
+  allowed: null,
+  bannerDismissed: false,
+});
+
+export const selectCanNotify = ({wanted, allowed}) => wanted && allowed;
+
+export const selectRefused = ({wanted, allowed}) => wanted && allowed === false;
+
+/** Asks once. After that it only reads what the system's settings now say. */
+export async function checkPermission() {
+  const asked = usePermission.getState().allowed !== null;
+  const channelName = currentTranslator()('notices.channel');
+  const allowed = await (asked
+    ? PushService.isAllowed()
+    : PushService.register({channelName}));
+  usePermission.update({allowed});
+}
+
+export const wantNotifications = (wanted) =>
+  usePermission.update({wanted, bannerDismissed: false});
+
+export const dismissPermissionBanner = () =>
+  usePermission.update({bannerDismissed: true});

@@ -1,0 +1,20 @@
+import {findCodes, plainText} from '../contract/invitation';
+import {LIMITS} from '../contract/limits';
+
+/**
+ * What the code field holds once its text has changed from `before` to `text`:
+ * `{digits}`, or `{problem}` for a paste with no code or with several.
+ */
+export function readCodeEntry(before, text) {
+  const added = text.startsWith(before) ? text.slice(before.length) : text;
+  const [codes] = [added, text].map(findCodes).filter(({length}) => length);
+  if (codes) {
+    return codes.length === 1 ? {digits: codes[0]} : {problem: 'manyCodes'};
+  }
+  const plain = plainText(text);
+  const digits = plain.replace(/\D/g, '');
+  const isKeystroke = added.length <= 1;
+  const isPartOfCode =
+    /^[\d\s-]*$/.test(plain) && digits.length < LIMITS.codeDigits;
+  return isKeystroke || isPartOfCode ? {digits} : {problem: 'noCode'};
+}

@@ -1,0 +1,45 @@
+import {formatWait} from './times';
+
+const NAMES_SHOWN = 3;
+
+/** "Lark", "Lark and 은혜", "Lark, 은혜, Dawn and 4 more". */
+export function formatNames(t, names, shown = NAMES_SHOWN) {
+  if (names.length === 1) return t('names.single', {name: names[0]});
+  if (names.length > shown) {
+    return t('names.more', {
+      names: names.slice(0, shown).join(', '),
+      rest: names.length - shown,
+    });
+  }
+  return t('names.several', {
+    names: names.slice(0, -1).join(', '),
+    last: names[names.length - 1],
+  });
+}
+
+/** "1,189". */
+export const formatCount = (count) =>
+  String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/** "042 917". */
+export const formatCode = (code) => `${code.slice(0, 3)} ${code.slice(3)}`;
+
+// The link goes last: it is the one that a pasted invitation is read by.
+export const invitationMessage = (t, {name, code, inviteUrl}) =>
+  `${t('invite.message', {name, code})}\n${inviteUrl}`;
+
+/** What went wrong and what to do next, as `{title, advice}`. */
+export function describeFailure(t, {code, limit, retryAfter = 60}) {
+  const key = limit ? `limits.${limit}` : `failures.${code}`;
+  const known = t(`${key}.title`, {defaultValue: ''}) !== '';
+  const scope = known ? key : 'failures.UNKNOWN';
+  return {
+    title: t(`${scope}.title`),
+    advice: t(`${scope}.advice`, {wait: formatWait(t, retryAfter)}),
+  };
+}
+
+/** The same for a field that the contract's rules refuse. */
+export const describeProblem = (t, {problem, max}) => ({
+  title: t(`problems.${problem}`, {max: formatCount(max)}),
+});

@@ -1,0 +1,27 @@
+import {I18n} from 'i18n-js';
+import {findBestLanguageTag} from 'react-native-localize';
+import en from './translations/en.json';
+import ko from './translations/ko.json';
+
+const TRANSLATIONS = {en, ko};
+
+export const LANGUAGES = Object.keys(TRANSLATIONS);
+
+const i18n = new I18n(TRANSLATIONS);
+
+// One pass, so that a nickname such as "%{code}" stays text.
+i18n.interpolate = (_, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (_, name) => values[name]);
+
+const translators = Object.fromEntries(
+  LANGUAGES.map((language) => [
+    language,
+    Object.assign((key, values) => i18n.t(key, {...values, locale: language}), {
+      language,
+    }),
+  ]),
+);
+
+/** `t(key, values)` for a chosen language, or for the phone's when null. */
+export const translatorFor = (language) =>
+  translators[language ?? findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en'];

@@ -1,0 +1,48 @@
+import {useState} from 'react';
+import Button from '../components/buttons/Button';
+import Page from '../components/Page';
+import Pending from '../components/Pending';
+import ConfirmPopup from '../components/popups/ConfirmPopup';
+import {openSession, startOver, useSession} from '../data/account/session';
+import useTranslator from '../logic/localization/useTranslator';
+import useAction from '../logic/useAction';
+
+// Only these may be for good. A lost connection is no reason to start over.
+const LASTING = ['SESSION_EXPIRED', 'KEYCHAIN', 'STORAGE'];
+
+/** A stored identity that cannot be used yet. Only its owner may replace it. */
+export default function Blocked() {
+  const t = useTranslator();
+  const failure = useSession((session) => session.failure);
+  const retry = useAction(openSession);
+  const [asking, setAsking] = useState(false);
+
+  return (
+    <Page title={t('app.name')} testID="blocked">
+      <Pending
+        failure={retry.busy ? null : failure}
+        onRetry={retry.run}
+        testID="blocked"
+      />
+      {LASTING.includes(failure?.code) ? (
+        <Button
+          kind="danger"
+          label={t('startOver.action')}
+          onPress={() => setAsking(true)}
+          testID="blocked.startOver"
+        />
+      ) : null}
+      {asking ? (
+        <ConfirmPopup
+          destructive
+          title={t('startOver.title')}
+          lines={[t('startOver.loses'), t('startOver.rooms')]}
+          confirmLabel={t('startOver.action')}
+          onConfirm={startOver}
+          onClose={() => setAsking(false)}
+          testID="startOver"
+        />
+      ) : null}
+    </Page>
+  );
+}

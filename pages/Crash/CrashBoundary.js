@@ -1,0 +1,21 @@
+import {Component} from 'react';
+import {reportCrash} from '../../data/device/crashReports';
+import Crash from './Crash';
+
+// React has no function form of an error boundary.
+export default class CrashBoundary extends Component {
+  state = {crashed: false};
+
+  static getDerivedStateFromError() {
+    return {crashed: true};
+  }
+
+  componentDidCatch(error) {
+    reportCrash(error);
+  }
+
+  render() {
+    if (!this.state.crashed) return this.props.children;
+    return <Crash onRestart={() => this.setState({crashed: false})} />;
+  }
+}

@@ -1,0 +1,68 @@
+import {RefreshControl, StyleSheet} from 'react-native';
+import Button from '../../components/buttons/Button';
+import ButtonRow from '../../components/buttons/ButtonRow';
+import EmptyState from '../../components/EmptyState';
+import Page from '../../components/Page';
+import Pending from '../../components/Pending';
+import {useRooms} from '../../data/rooms/store';
+import {sync, useSync} from '../../data/sync';
+import useTranslator from '../../logic/localization/useTranslator';
+import useAction from '../../logic/useAction';
+import {SPACE} from '../../styles/metrics';
+import PermissionBanner from '../parts/PermissionBanner';
+import StaleBanner from '../parts/StaleBanner';
+import RoomCard from './RoomCard';
+
+const dueAt = ({currentMission}) =>
+  currentMission ? Date.parse(currentMission.deadlineAt) : Number.MAX_VALUE;
+
+export default function Home({navigation}) {
+  const t = useTranslator();
+  const byId = useRooms((state) => state.byId);
+  const listed = useRooms((state) => state.listed);
+  const failure = useSync((state) => (state.busy ? null : state.failure));
+  const pull = useAction(sync);
+  const rooms = Object.values(byId).sort((a, b) => dueAt(a) - dueAt(b));
+  const known = listed || rooms.length > 0;
+
+  return (
+    <Page
+      title={t('home.title')}
+      refreshControl={
+        <RefreshControl refreshing={pull.busy} onRefresh={pull.run} />
+      }
+      footer={
+        <ButtonRow style={styles.buttons}>
+          <Button
+            kind="light"
+            icon="add"
+            label={t('create.title')}
+            onPress={() => navigation.navigate('CreateRoom')}
+            testID="home.create"
+          />
+          <Button
+            icon="login"
+            label={t('join.title')}
+            onPress={() => navigation.navigate('Join', {})}
+            testID="home.join"
+          />
+        </ButtonRow>
+      }
+      testID="home">
+      {known ? (
+        <StaleBanner testID="home.stale" />
+      ) : (
+        <Pending failure={failure} onRetry={sync} testID="home" />
+      )}
+      {rooms.map((room) => (
+        <RoomCard key={room.id} room={room} />
+      ))}
+      {listed && rooms.length === 0 ? (
+        <EmptyState icon="groups" title={t('home.empty')} testID="home.empty" />
+      ) : null}
+      <PermissionBanner testID="home.permission" />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({buttons: {padding: SPACE}});

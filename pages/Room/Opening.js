@@ -1,0 +1,44 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import Banner from '../../components/Banner';
+import {markSeen, useSeen} from '../../data/rooms/store';
+import useTranslator from '../../logic/localization/useTranslator';
+import Seal from './Seal';
+
+/**
+ * The moment a mission opens: why it did, and its card unsealing. It waits until
+ * the member is looking, and plays once.
+ */
+export default function Opening({room, onScreen, children}) {
+  const t = useTranslator();
+  const {index} = room.currentMission;
+  const unseen = index > useSeen(room.id).missionIndex;
+  const [announced, setAnnounced] = useState(null);
+
+  if (onScreen && unseen && announced !== index) setAnnounced(index);
+  if (!onScreen && announced !== null) setAnnounced(null);
+
+  return (
+    <>
+      {announced === index ? (
+        <Banner
+          look="filled"
+          icon="lock-open"
+          title={t(`opening.${room.previousMission.closeReason}`, {index})}
+          testID="room.opened"
+        />
+      ) : null}
+      <View>
+        {children}
+        {unseen ? (
+          <Seal
+            key={index}
+            title={t('mission.number', {index})}
+            opening={onScreen}
+            onOpened={() => markSeen(room.id, {missionIndex: index})}
+          />
+        ) : null}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import {useEffect, useState} from 'react';
+import Page from '../../components/Page';
+import {watchRoom} from '../../data/notifications/notices';
+import {refreshRoom} from '../../data/rooms/refresh';
+import useTranslator from '../../logic/localization/useTranslator';
+import InvitePopup from '../parts/InvitePopup';
+import StaleBanner from '../parts/StaleBanner';
+import useOnScreen from '../parts/useOnScreen';
+import withRoom from '../parts/withRoom';
+import CompletedCard from './CompletedCard';
+import FutureMissions from './FutureMissions';
+import MemberList from './MemberList';
+import MissionCard from './MissionCard';
+import Opening from './Opening';
+import RoomLinks from './RoomLinks';
+import RoomNews from './RoomNews';
+
+export default withRoom(function Room({room, justCreated, navigation}) {
+  const t = useTranslator();
+  const onScreen = useOnScreen();
+  const [invite, setInvite] = useState(justCreated && {shareAtOnce: true});
+  const active = room.status === 'active';
+
+  useEffect(() => {
+    if (!onScreen) return undefined;
+    // A failure shows as the stale banner.
+    refreshRoom(room.id).catch(() => {});
+    return watchRoom(room.id);
+  }, [onScreen, room.id]);
+
+  return (
+    <Page
+      title={room.name}
+      onBack={navigation.goBack}
+      action={
+        active && {
+          icon: 'person-add',
+          label: t('invite.action'),
+          onPress: () => setInvite({}),
+          testID: 'room.invite',
+        }
+      }
+      testID="room">
+      <StaleBanner testID="room.stale" />
+      {active ? (
+        <>
+          <RoomNews room={room} />
+          <Opening room={room} onScreen={onScreen}>
+            <MissionCard room={room} />
+          </Opening>
+          <MemberList room={room} />
+          <FutureMissions room={room} />
+        </>
+      ) : (
+        <CompletedCard room={room} />
+      )}
+      <RoomLinks room={room} />
+      {invite && active ? (
+        <InvitePopup room={room} {...invite} onClose={() => setInvite(null)} />
+      ) : null}
+    </Page>
+  );
+});

@@ -1,0 +1,51 @@
+import {useNavigation} from '@react-navigation/native';
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import {formatMission} from '../../logic/localization/references';
+import useTranslator from '../../logic/localization/useTranslator';
+import LeaveRow from '../parts/LeaveRow';
+
+export default function RoomLinks({room}) {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  const {currentMission, previousMission} = room;
+  const open = (page, params) => () =>
+    navigation.navigate(page, {roomId: room.id, ...params});
+
+  return (
+    <Card rows>
+      {currentMission ? (
+        <Row
+          first
+          icon="edit-note"
+          label={t('meditations.title')}
+          onPress={open('Meditations', {mission: currentMission})}
+          testID="room.meditations"
+        />
+      ) : null}
+      {previousMission ? (
+        <Row
+          first={!currentMission}
+          icon="notes"
+          label={t('room.previousMeditations')}
+          detail={formatMission(t, previousMission)}
+          onPress={open('Meditations', {mission: previousMission})}
+          testID="room.previousMeditations"
+        />
+      ) : null}
+      <Row
+        icon="history"
+        label={t('missions.title')}
+        onPress={open('Missions')}
+        testID="room.missions"
+      />
+      <Row
+        icon="group"
+        label={t('members.title')}
+        onPress={open('Members')}
+        testID="room.membersAndCode"
+      />
+      <LeaveRow room={room} testID="room.leave" />
+    </Card>
+  );
+}

@@ -1,0 +1,118 @@
+import {useState} from 'react';
+import Card from '../../components/Card';
+import ChoiceGroup from '../../components/inputs/ChoiceGroup';
+import Page from '../../components/Page';
+import ConfirmPopup from '../../components/popups/ConfirmPopup';
+import Popup from '../../components/popups/Popup';
+import Row from '../../components/Row';
+import {changeLanguage, useProfile} from '../../data/account/profile';
+import {deleteMyData} from '../../data/account/session';
+import {appVersion} from '../../data/device/buildSettings';
+import {
+  usePermission,
+  wantNotifications,
+} from '../../data/notifications/permission';
+import {LANGUAGES} from '../../logic/localization/translator';
+import useTranslator from '../../logic/localization/useTranslator';
+import LookControls from '../parts/LookControls';
+import PermissionBanner from '../parts/PermissionBanner';
+import NicknamePopup from './NicknamePopup';
+
+export default function Settings() {
+  const t = useTranslator();
+  const nickname = useProfile((profile) => profile.nickname);
+  const language = useProfile((profile) => profile.language);
+  const notifying = usePermission((permission) => permission.wanted);
+  const [popup, setPopup] = useState(null);
+  const close = () => setPopup(null);
+  const languageName = (value) => t(`languages.${value ?? 'phone'}`);
+
+  return (
+    <Page title={t('settings.title')} testID="settings">
+      <Card rows>
+        <Row
+          first
+          icon="person"
+          label={t('settings.nickname')}
+          value={nickname}
+          onPress={() => setPopup('nickname')}
+          testID="settings.nickname"
+        />
+        <Row
+          icon="language"
+          label={t('settings.language')}
+          value={languageName(language)}
+          onPress={() => setPopup('language')}
+          testID="settings.language"
+        />
+        <Row
+          role="switch"
+          aria-checked={notifying}
+          icon="notifications"
+          label={t('settings.notifications')}
+          value={t(notifying ? 'settings.on' : 'settings.off')}
+          trailingIcon={notifying ? 'check-box' : 'check-box-outline-blank'}
+          onPress={() => wantNotifications(!notifying)}
+          testID="settings.notifications"
+        />
+      </Card>
+      <PermissionBanner lasting testID="settings.permission" />
+      <Card>
+        <LookControls testID="settings" />
+      </Card>
+      <Card rows>
+        <Row
+          first
+          icon="smartphone"
+          label={t('settings.identityTitle')}
+          detail={t('settings.identity')}
+        />
+        <Row
+          icon="menu-book"
+          label={t('settings.creditTitle')}
+          detail={t('settings.credit')}
+          testID="settings.credit"
+        />
+        <Row icon="info" label={t('settings.version')} value={appVersion} />
+        <Row
+          icon="delete-forever"
+          tone="danger"
+          label={t('deleteData.action')}
+          onPress={() => setPopup('delete')}
+          testID="settings.delete"
+        />
+      </Card>
+      {popup === 'nickname' ? (
+        <NicknamePopup nickname={nickname} onClose={close} />
+      ) : null}
+      {popup === 'language' ? (
+        <Popup title={t('settings.language')} onClose={close} testID="language">
+          <ChoiceGroup
+            options={[null, ...LANGUAGES].map((value) => ({
+              value,
+              label: languageName(value),
+            }))}
+            value={language}
+            onChange={(value) => {
+              changeLanguage(value);
+              close();
+            }}
+            choiceStyle={{width: '100%'}}
+            testID="language"
+          />
+        </Popup>
+      ) : null}
+      {popup === 'delete' ? (
+        <ConfirmPopup
+          destructive
+          title={t('deleteData.title')}
+          lines={[t('deleteData.what'), t('deleteData.final')]}
+          confirmLabel={t('deleteData.confirm')}
+          onConfirm={deleteMyData}
+          onClose={close}
+          testID="deleteData"
+        />
+      ) : null}
+    </Page>
+  );
+}

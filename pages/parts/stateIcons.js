@@ -1,0 +1,8 @@
+export default {
+  notStarted: 'radio-button-unchecked',
+  reading: 'auto-stories',
+  paused: 'pause-circle-outline',
+  willSync: 'cloud-upload',
+  finished: 'check-circle',
+  missed: 'error-outline',
+};

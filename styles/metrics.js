@@ -1,0 +1,13 @@
+export const SPACE = 10;
+export const RADIUS = 10;
+export const TOUCH = 44;
+
+export const FONTS = {
+  regular: 'Pretendard-Regular',
+  bold: 'Pretendard-Bold',
+  verse: 'NanumMyeongjo',
+};
+
+export const VERSE_SIZES = {S: 16, M: 19, L: 24};
+
+export const PRESSED = {opacity: 0.6};
