@@ -10,13 +10,12 @@ const {
   emptyStorage,
 } = require('../../jest/server/world');
 
-/** Someone with a row in every table that can name a user, and a room of their own. */
+/** Someone with a room of their own, who does everything in a shared one. */
 async function liveFully(world, shared, mark) {
   const {room, people} = shared;
   const user = await world.signUp(`${mark}-nick`);
   const own = await user.createRoom({name: `${mark}-room`});
   const {currentMission: mission} = await user.join(room, `${mark}-alias`);
-  await user.tryCode('000000');
   await people[0].encourage(mission, user);
   await user.encourage(mission, people[1]);
   await user.finish(mission);
@@ -39,6 +38,7 @@ test('no row about the user is left in any table', async () => {
     await user.meditate(mission);
   }
   await user.leave(left.room);
+  await user.tryCode('000000');
   await removed.people[0].remove(removed.room, user);
   const before = await dumpTables(world.db);
   // A new table has to get a row here, or be named as impersonal.
@@ -57,25 +57,41 @@ test('no row about the user is left in any table', async () => {
   expect((await shared.people[0].view(shared.room)).members).toHaveLength(2);
 });
 
-test("nothing of them is left in the bytes of SQLite's files", async () => {
-  const storage = await emptyStorage(null);
-  const world = await startWorld({storage});
-  const folder = storage.env.DATA_DIR;
-  const leftOf = (traces) => {
+describe("the bytes of SQLite's files", () => {
+  let world;
+  beforeEach(async () => {
+    world = await startWorld({storage: await emptyStorage(null)});
+  });
+
+  function leftOf(traces) {
+    const folder = world.storage.env.DATA_DIR;
     const files = fs.readdirSync(folder).map((name) => path.join(folder, name));
     const bytes = Buffer.concat(files.map((file) => fs.readFileSync(file)));
     return traces.filter((trace) => bytes.includes(trace));
-  };
-  // Enough people for pages to split and merge, which moves rows about.
-  const groups = await times(6, () => world.gather(2));
-  const lives = await times(150, (index) =>
-    liveFully(world, groups[index % 6], `M${index}x`),
-  );
-  const going = lives.filter((_, index) => index % 5 === 0);
-  const traces = going.flatMap((life) => life.traces);
-  expect(leftOf(traces)).toEqual(traces);
-  for (const {user} of going) await user.must('DELETE /me');
-  expect(leftOf(traces)).toEqual([]);
+  }
+
+  test('hold nothing of the user once the call is answered', async () => {
+    const {user, traces} = await liveFully(
+      world,
+      await world.gather(2),
+      'Gone',
+    );
+    expect(leftOf(traces)).toEqual(traces);
+    await user.must('DELETE /me');
+    expect(leftOf(traces)).toEqual([]);
+  });
+
+  test('nor the copies that rows leave behind as pages split and merge', async () => {
+    const groups = await times(12, () => world.gather(2));
+    const lives = await times(300, (index) =>
+      liveFully(world, groups[index % 12], `M${index}x`),
+    );
+    const going = lives.filter((_, index) => index % 2 === 0);
+    for (const {user} of going) await user.must('DELETE /me');
+    await world.close();
+    expect(leftOf(going.flatMap(({traces}) => traces))).toEqual([]);
+    expect(leftOf(lives[1].traces)).toEqual(lives[1].traces);
+  });
 });
 
 test('members of the same rooms can all delete at once, with deadlines due', async () => {

@@ -4,8 +4,18 @@ const path = require('node:path');
 const CLI = path.join(__dirname, '..', '..', 'server', 'cli.js');
 
 /** Runs Node with only the given settings. `exited` holds all that it printed. */
-function runNode(args, env, options) {
-  const child = spawn(process.execPath, args, {env, ...options});
+function runNode(args, env, maxFileBlocks) {
+  const limited = [
+    '/bin/sh',
+    '-c',
+    `ulimit -f ${maxFileBlocks}; exec "$0" "$@"`,
+  ];
+  const [program, ...words] = [
+    ...(maxFileBlocks ? limited : []),
+    process.execPath,
+    ...args,
+  ];
+  const child = spawn(program, words, {env});
   const printed = {stdout: '', stderr: ''};
   for (const stream of ['stdout', 'stderr']) {
     child[stream].on('data', (text) => (printed[stream] += text));
@@ -19,8 +29,9 @@ function runNode(args, env, options) {
 const runCli = (args, env) => runNode([CLI, ...args], env).exited;
 
 /** A server in a process of its own, once it has printed its address. */
-async function spawnServer(env, args = [CLI], options) {
-  const {child, printed, exited} = runNode(args, {PORT: '0', ...env}, options);
+async function spawnServer(env, {args = [CLI], maxFileBlocks} = {}) {
+  const settings = {PORT: '0', ...env};
+  const {child, printed, exited} = runNode(args, settings, maxFileBlocks);
   const url = await new Promise((resolve, reject) => {
     child.stdout.on('data', () => {
       const [address] = printed.stdout.match(/http:\S+(?=\s)/) ?? [];

@@ -23,8 +23,8 @@ async function emptyStorage(adminUrl = POSTGRES) {
   return storage;
 }
 
-async function startProcess(env) {
-  const server = await spawnServer(env);
+async function startProcess(env, options) {
+  const server = await spawnServer(env, options);
   afterThisTest(() => server.stop('SIGKILL'));
   return server;
 }

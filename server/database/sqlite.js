@@ -1,10 +1,10 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const {clearTimeout, setImmediate, setTimeout} = require('node:timers');
+const {setImmediate} = require('node:timers');
 const Database = require('better-sqlite3');
 const {Kysely, sql, SqliteAdapter, SqliteDialect} = require('kysely');
 const {jsonArrayFrom, jsonObjectFrom} = require('kysely/helpers/sqlite');
-const {SECOND} = require('../../contract/limits');
+const {createScrubber} = require('./scrubber');
 
 // SQLite can roll a failed migration back, though Kysely does not ask it to.
 class AtomicMigrations extends SqliteAdapter {
@@ -102,18 +102,7 @@ function openSqlite({sqliteFile, inMemory, sockets, log}) {
     write: ({text, values}) => void prepare(text).run(values),
   };
 
-  let scrubRetry;
-  function scrub() {
-    clearTimeout(scrubRetry);
-    try {
-      const [{busy}] = connection.pragma('wal_checkpoint(TRUNCATE)');
-      if (!busy) return;
-    } catch (err) {
-      log.error({err}, 'Could not empty the write-ahead log');
-    }
-    // A running backup holds on to the log.
-    scrubRetry = setTimeout(scrub, 5 * SECOND);
-  }
+  const scrubber = createScrubber(connection, log);
 
   return {
     kysely,
@@ -121,9 +110,9 @@ function openSqlite({sqliteFile, inMemory, sockets, log}) {
     read: session.read,
     transact: batchTransactions(connection, session),
     publish: (messages) => sockets.deliver(messages),
-    scrub,
+    scrub: scrubber.scrub,
     async close() {
-      clearTimeout(scrubRetry);
+      scrubber.finish();
       connection.close();
     },
   };
