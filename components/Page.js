@@ -17,6 +17,7 @@ export default function Page({
   list,
   footer,
   refreshControl,
+  scrollRef,
   children,
   testID,
 }) {
@@ -52,6 +53,7 @@ export default function Page({
         <View style={styles.fill}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.fill}

@@ -72,6 +72,6 @@ export default function PlacePopup({title, value, onChange, onClose, testID}) {
 }
 
 const styles = StyleSheet.create({
-  book: {flexGrow: 1, minWidth: '45%'},
-  chapter: {minWidth: '17.5%'},
+  book: {flexGrow: 1, minWidth: '48.5%'},
+  chapter: {minWidth: '18.3%'},
 });

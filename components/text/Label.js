@@ -21,7 +21,7 @@ const type = (fontFamily, fontSize) => ({
 });
 
 const styles = StyleSheet.create({
-  base: {flexShrink: 1},
+  base: {flexShrink: 1, minWidth: 0, maxWidth: '100%'},
   display: type(FONTS.bold, 24),
   title: type(FONTS.bold, 19),
   strong: type(FONTS.bold, 16),

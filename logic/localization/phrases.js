@@ -5,7 +5,7 @@ const NAMES_SHOWN = 3;
 /** "Lark", "Lark and 은혜", "Lark, 은혜, Dawn and 4 more". */
 export function formatNames(t, names, shown = NAMES_SHOWN) {
   if (names.length === 1) return t('names.single', {name: names[0]});
-  if (names.length > shown) {
+  if (names.length > shown + 1) {
     return t('names.more', {
       names: names.slice(0, shown).join(', '),
       rest: names.length - shown,

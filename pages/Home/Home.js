@@ -58,7 +58,12 @@ export default function Home({navigation}) {
         <RoomCard key={room.id} room={room} />
       ))}
       {listed && rooms.length === 0 ? (
-        <EmptyState icon="groups" title={t('home.empty')} testID="home.empty" />
+        <EmptyState
+          icon="groups"
+          title={t('home.emptyTitle')}
+          text={t('home.empty')}
+          testID="home.empty"
+        />
       ) : null}
       <PermissionBanner testID="home.permission" />
     </Page>

@@ -9,14 +9,14 @@ import Seal from './Seal';
  * The moment a mission opens: why it did, and its card unsealing. It waits until
  * the member is looking, and plays once.
  */
-export default function Opening({room, onScreen, children}) {
+export default function Opening({room, watched, onBegin, children}) {
   const t = useTranslator();
   const {index} = room.currentMission;
   const unseen = index > useSeen(room.id).missionIndex;
   const [announced, setAnnounced] = useState(null);
 
-  if (onScreen && unseen && announced !== index) setAnnounced(index);
-  if (!onScreen && announced !== null) setAnnounced(null);
+  if (watched && unseen && announced !== index) setAnnounced(index);
+  if (!watched && announced !== null) setAnnounced(null);
 
   return (
     <>
@@ -34,7 +34,8 @@ export default function Opening({room, onScreen, children}) {
           <Seal
             key={index}
             title={t('mission.number', {index})}
-            opening={onScreen}
+            opening={watched}
+            onBegin={onBegin}
             onOpened={() => markSeen(room.id, {missionIndex: index})}
           />
         ) : null}

@@ -1,5 +1,6 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import Page from '../../components/Page';
+import {useAnnouncements} from '../../data/messages';
 import {watchRoom} from '../../data/notifications/notices';
 import {refreshRoom} from '../../data/rooms/refresh';
 import useTranslator from '../../logic/localization/useTranslator';
@@ -19,6 +20,8 @@ export default withRoom(function Room({room, justCreated, navigation}) {
   const t = useTranslator();
   const onScreen = useOnScreen();
   const [invite, setInvite] = useState(justCreated && {shareAtOnce: true});
+  const announcing = useAnnouncements(({list}) => list.length > 0);
+  const scroll = useRef(null);
   const active = room.status === 'active';
 
   useEffect(() => {
@@ -40,12 +43,16 @@ export default withRoom(function Room({room, justCreated, navigation}) {
           testID: 'room.invite',
         }
       }
+      scrollRef={scroll}
       testID="room">
       <StaleBanner testID="room.stale" />
       {active ? (
         <>
           <RoomNews room={room} />
-          <Opening room={room} onScreen={onScreen}>
+          <Opening
+            room={room}
+            watched={onScreen && !announcing && !invite}
+            onBegin={() => scroll.current.scrollTo({y: 0, animated: false})}>
             <MissionCard room={room} />
           </Opening>
           <MemberList room={room} />

@@ -8,9 +8,10 @@ import {themedStyles} from '../../styles/theming';
 const DURATION_MS = 1400;
 
 /** Covers a mission's card. While `opening`, its lock springs and it lifts away. */
-export default function Seal({title, opening, onOpened}) {
+export default function Seal({title, opening, onBegin, onOpened}) {
   const styles = useStyles();
   const [time] = useState(() => new Animated.Value(0));
+  const begin = useEffectEvent(onBegin);
   const finish = useEffectEvent(onOpened);
 
   useEffect(() => {
@@ -21,6 +22,7 @@ export default function Seal({title, opening, onOpened}) {
       useNativeDriver: true,
     });
     let wanted = true;
+    begin();
     AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {
       if (!wanted) return;
       if (reduced) finish();

@@ -1,0 +1,196 @@
+const {expect} = require('@playwright/test');
+const {Person} = require('../../jest/server/client');
+
+const API = /^\/(users|me|rooms|missions|meditations|encouragements)/;
+
+// Headless Chromium has no notifications or share sheet, so they are recorded.
+function recordSystemSheets(permission) {
+  window.notified = [];
+  window.shared = [];
+  window.Notification = class {
+    static permission = permission;
+    static requestPermission = async () => permission;
+    constructor(title, {body}) {
+      window.notified.push(Object.assign(this, {title, body}));
+    }
+    close() {}
+  };
+  navigator.share = async ({text}) => {
+    window.shared.push(text);
+    throw new DOMException('Dismissed', 'AbortError');
+  };
+}
+
+/** One browser profile, used as a person uses the app. */
+class Phone {
+  errors = [];
+  sockets = [];
+  cutOff = false;
+
+  static async open(browser, server, options = {}) {
+    const {notifications = 'granted', path = '/', ...contextOptions} = options;
+    const phone = new Phone();
+    phone.server = server;
+    phone.context = await browser.newContext({
+      baseURL: server.url,
+      viewport: {width: 390, height: 800},
+      locale: 'en-US',
+      timezoneId: 'Asia/Seoul',
+      permissions: ['clipboard-read', 'clipboard-write'],
+      ...contextOptions,
+    });
+    await phone.context.addInitScript(recordSystemSheets, notifications);
+    await phone.context.clock.install({time: server.now()});
+    await phone.context.routeWebSocket('**/socket', (socket) => {
+      if (phone.cutOff) return socket.close();
+      phone.sockets.push(socket);
+      socket.connectToServer().onMessage((frame) => {
+        phone.onFrame?.(frame);
+        socket.send(frame);
+      });
+    });
+    await phone.launch(path);
+    return phone;
+  }
+
+  async launch(path = '/') {
+    this.page = await this.context.newPage();
+    this.page.on('pageerror', (error) => this.errors.push(error.message));
+    await this.page.goto(path);
+  }
+
+  /** Ends the app with no chance to tidy up, and opens it again. */
+  async killAndReopen() {
+    await this.page.close();
+    await this.launch();
+  }
+
+  /** Cuts the API and the socket. The app's own files load, as on a phone. */
+  async goOffline() {
+    this.cutOff = true;
+    await this.context.route(
+      (url) => API.test(url.pathname),
+      (route) => route.abort('internetdisconnected'),
+    );
+    await Promise.all(this.sockets.splice(0).map((socket) => socket.close()));
+  }
+
+  async goOnline() {
+    this.cutOff = false;
+    await this.context.unrouteAll();
+    await this.context.setOffline(true);
+    await this.context.setOffline(false);
+  }
+
+  async setHidden(hidden) {
+    await this.page.evaluate(
+      (state) => {
+        Object.defineProperty(document, 'visibilityState', {
+          value: state,
+          configurable: true,
+        });
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      hidden ? 'hidden' : 'visible',
+    );
+  }
+
+  /** What is on the page in view, leaving out the pages stacked behind it. */
+  see(testId) {
+    const behind = '[aria-hidden="true"] *';
+    return this.page
+      .locator(`[data-testid="${testId}"]:not(${behind})`)
+      .filter({visible: true});
+  }
+
+  member(name) {
+    return this.see('room.member').filter({hasText: name});
+  }
+
+  async tap(...testIds) {
+    for (const testId of testIds) await this.see(testId).click();
+  }
+
+  notifications() {
+    return this.page.evaluate(() => window.notified.map(({body}) => body));
+  }
+
+  storage() {
+    return this.page.evaluate(() => ({...localStorage}));
+  }
+
+  clipboard() {
+    return this.page.evaluate(() => navigator.clipboard.readText());
+  }
+
+  copy(text) {
+    return this.page.evaluate((it) => navigator.clipboard.writeText(it), text);
+  }
+
+  /** The same user, for calls straight to the server. */
+  async asPerson() {
+    const {token, profile} = await this.storage();
+    const {userId: id, nickname} = JSON.parse(profile).state;
+    return new Person(this.server, {id, nickname, token});
+  }
+
+  async signUp(nickname) {
+    await this.see('welcome.nickname').fill(nickname);
+    await this.tap('welcome.submit');
+    await expect(this.see('tabs.home')).toBeVisible();
+  }
+
+  async pickPlace(end, {book, chapter}) {
+    await this.tap(`create.${end}`, `place.book.${book}`);
+    await this.tap(`place.chapter.${chapter}`);
+  }
+
+  /** Leaves the invitation on screen, and gives its code. */
+  async createRoom(name, rangeStart, rangeEnd) {
+    await this.tap('home.create');
+    await this.see('create.name').fill(name);
+    await this.pickPlace('rangeStart', rangeStart);
+    await this.pickPlace('rangeEnd', rangeEnd);
+    await this.tap('create.submit');
+    return (await this.see('invite.code').innerText()).replace(' ', '');
+  }
+
+  async tryCode(code, nickname) {
+    await this.see('join.code').fill(code);
+    if (nickname) await this.see('join.nickname').fill(nickname);
+    await this.tap('join.submit');
+  }
+
+  async join(code, nickname) {
+    await this.tap('home.join');
+    await this.tryCode(code, nickname);
+    await expect(this.see('room.range')).toBeVisible();
+  }
+
+  async scroll(testId, pixels) {
+    await this.see(testId).hover();
+    await this.page.mouse.wheel(0, pixels);
+  }
+
+  async scrollUntil(listId, target, pixels = 1500) {
+    await expect(async () => {
+      await this.scroll(listId, pixels);
+      await expect(target).toBeInViewport({timeout: 200});
+    }).toPass({intervals: [0], timeout: 60000});
+  }
+
+  async scrollToLastVerse() {
+    await this.scrollUntil('reader.verses', this.see('reader.end'));
+    await expect(this.see('reader.complete')).toBeEnabled();
+  }
+
+  /** From Room, through the Reader, and back. */
+  async finishMission() {
+    await this.tap('room.read', 'reader.start');
+    await this.scrollToLastVerse();
+    await this.tap('reader.complete');
+    await expect(this.see('room.title')).toBeVisible();
+  }
+}
+
+module.exports = {Phone};

@@ -1,0 +1,81 @@
+// Both functions run inside the page.
+
+/** Does to all text what a phone's text size setting does. */
+function enlargeText(scale) {
+  function capOf(element) {
+    const key = Object.keys(element).find((it) =>
+      it.startsWith('__reactFiber'),
+    );
+    for (let fiber = element[key], up = 0; fiber && up < 4; up += 1) {
+      const cap = fiber.memoizedProps?.maxFontSizeMultiplier;
+      if (cap) return cap;
+      fiber = fiber.return;
+    }
+    return scale;
+  }
+  for (const element of document.querySelectorAll('[dir="auto"]')) {
+    const {fontFamily, fontSize, lineHeight} = getComputedStyle(element);
+    if (element.dataset.enlarged || fontFamily.includes('Material')) continue;
+    const factor = Math.min(scale, capOf(element));
+    element.dataset.enlarged = 'yes';
+    element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+  }
+}
+
+/** What on screen is too small to tap, unnamed, cut off, faint or untranslated. */
+function findFaults() {
+  const faults = [];
+  const inView = (element) =>
+    element.checkVisibility() && !element.closest('[aria-hidden="true"]');
+  const all = (selector) =>
+    [...document.querySelectorAll(selector)].filter(inView);
+  const nameOf = (element) =>
+    (element.ariaLabel ?? element.textContent).replace(/\p{Co}/gu, '').trim();
+
+  const controls =
+    '[role=button],[role=tab],[role=radio],[role=switch],input,textarea';
+  for (const control of all(controls)) {
+    const {width, height} = control.getBoundingClientRect();
+    const name = nameOf(control);
+    if (!name) faults.push(`unnamed: ${control.dataset.testid}`);
+    if (Math.min(width, height) < 43.9) faults.push(`small: ${name}`);
+  }
+
+  function luminance(colour) {
+    const [red, green, blue] = colour
+      .match(/[\d.]+/g)
+      .map((value) => value / 255)
+      .map((value) =>
+        value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
+      );
+    return 0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05;
+  }
+  function backgroundOf(element) {
+    const {backgroundColor} = getComputedStyle(element);
+    return backgroundColor.startsWith('rgb(')
+      ? backgroundColor
+      : backgroundOf(element.parentElement);
+  }
+
+  const screen = document.body.getBoundingClientRect();
+  for (const text of all('[dir="auto"]:not(input,textarea)')) {
+    const words = text.textContent;
+    const {left, right} = text.getBoundingClientRect();
+    const overflows = text.scrollWidth > text.clientWidth + 1;
+    if (left < screen.left || right > screen.right + 1 || overflows) {
+      faults.push(`cut off: ${words}`);
+    }
+    const pair = [getComputedStyle(text).color, backgroundOf(text)].map(
+      luminance,
+    );
+    if (Math.max(...pair) / Math.min(...pair) < 4.5)
+      faults.push(`faint: ${words}`);
+    if (/\[missing|undefined|NaN|%\{/.test(words + text.ariaLabel)) {
+      faults.push(`untranslated: ${words}`);
+    }
+  }
+  return faults;
+}
+
+module.exports = {enlargeText, findFaults};
