@@ -1,4 +1,5 @@
-const {LIMITS} = require('../contract/limits');
+const {clearInterval, setInterval} = require('node:timers');
+const {LIMITS, SECOND} = require('../contract/limits');
 const {openDatabase} = require('./database/openDatabase');
 const {addRoutes, createApp} = require('./http/app');
 const {Sockets} = require('./live/Sockets');
@@ -7,6 +8,8 @@ const {findVersions} = require('./services/rooms');
 const {readSettings} = require('./settings');
 const {StartupError} = require('./StartupError');
 const {startSweeper} = require('./sweeper');
+
+const GRACE_MS = 8 * SECOND;
 
 async function listen(app, {host, port}) {
   await app.ready();
@@ -19,6 +22,18 @@ async function listen(app, {host, port}) {
         : `Cannot listen on ${host} port ${port} (${error.code}). Check HOST and PORT.`,
     );
   }
+}
+
+/** Answers what is under way, and hangs up each connection as it falls idle. */
+async function stopListening(app, sockets) {
+  const started = performance.now();
+  const timer = setInterval(() => {
+    sockets.shutDown();
+    app.server.closeIdleConnections();
+    if (performance.now() - started > GRACE_MS)
+      app.server.closeAllConnections();
+  }, 50);
+  await app.close().finally(() => clearInterval(timer));
 }
 
 /**
@@ -57,7 +72,7 @@ async function startServer({
 
   let closing;
   async function close() {
-    await Promise.all([sweeper.stop(), app.close()]);
+    await Promise.all([sweeper.stop(), stopListening(app, sockets)]);
     await database.close();
   }
 

@@ -16,18 +16,18 @@ const WORDS = {
       'If you join here, your place in the room stays in this browser. It does not move to the app.',
   },
   ko: {
-    app: '함께 성경 읽기',
-    invited: '성경을 함께 읽도록 초대받으셨어요',
+    app: '함께 성경읽기',
+    invited: '성경을 함께 읽는 방에 초대합니다',
     code: '초대 코드',
     open: '앱에서 열기',
     byHand: '또는 앱에서 “코드로 참여”를 누르고 이 여섯 자리를 입력하세요.',
-    noApp: '아직 앱이 없나요?',
+    noApp: '아직 앱이 없으신가요?',
     install: '앱 설치하기',
     afterInstall: '설치한 뒤 이 화면으로 돌아와 “앱에서 열기”를 누르세요.',
     askLeader: '초대한 분께 설치 방법을 물어보세요.',
     preview: '이 브라우저에서 계속하기',
     previewWarning:
-      '여기서 참여하면 내 자리와 기록이 이 브라우저에만 남고, 앱으로 옮겨지지 않아요.',
+      '여기서 참여하면 내 자리와 기록이 이 브라우저에만 남고, 앱으로 옮겨지지 않습니다.',
   },
 };
 

@@ -88,4 +88,4 @@ async function deleteUser(context, {userId}) {
   context.database.scrub();
 }
 
-module.exports = {identify, createUser, updateUser, deleteUser};
+module.exports = {hashToken, identify, createUser, updateUser, deleteUser};
