@@ -5,6 +5,7 @@ import {SPACE} from '../styles/metrics';
 import {themedStyles} from '../styles/theming';
 import GlyphButton from './buttons/GlyphButton';
 import Label from './text/Label';
+import TextScaleLimit from './text/TextScaleLimit';
 
 /**
  * A screen: the coloured header, then content that scrolls clear of the keyboard
@@ -39,14 +40,15 @@ export default function Page({
             testID={`${testID}.back`}
           />
         ) : null}
-        <Label
-          role="heading"
-          kind="title"
-          maxFontSizeMultiplier={1.4}
-          style={[styles.title, !onBack && styles.indented]}
-          testID={`${testID}.title`}>
-          {title}
-        </Label>
+        <TextScaleLimit>
+          <Label
+            role="heading"
+            kind="title"
+            style={[styles.title, !onBack && styles.indented]}
+            testID={`${testID}.title`}>
+            {title}
+          </Label>
+        </TextScaleLimit>
         {action ? <GlyphButton boxed {...action} /> : null}
       </View>
       {list ? (

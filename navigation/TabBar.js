@@ -1,6 +1,7 @@
 import {Pressable, View} from 'react-native';
 import Icon from '../components/Icon';
 import Label from '../components/text/Label';
+import TextScaleLimit from '../components/text/TextScaleLimit';
 import useTranslator from '../logic/localization/useTranslator';
 import {PRESSED, RADIUS, SPACE} from '../styles/metrics';
 import {themedStyles} from '../styles/theming';
@@ -37,13 +38,14 @@ export default function TabBar({state, navigation, insets}) {
               pressed && PRESSED,
             ]}>
             <Icon name={ICONS[route.name]} tone={tone} />
-            <Label
-              kind={selected ? 'smallStrong' : 'small'}
-              tone={tone}
-              maxFontSizeMultiplier={1.3}
-              style={styles.label}>
-              {t(`${route.name}.title`)}
-            </Label>
+            <TextScaleLimit>
+              <Label
+                kind={selected ? 'smallStrong' : 'small'}
+                tone={tone}
+                style={styles.label}>
+                {t(`${route.name}.title`)}
+              </Label>
+            </TextScaleLimit>
           </Pressable>
         );
       })}

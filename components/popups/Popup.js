@@ -12,6 +12,7 @@ import {RADIUS, SPACE} from '../../styles/metrics';
 import {themedStyles} from '../../styles/theming';
 import GlyphButton from '../buttons/GlyphButton';
 import Label from '../text/Label';
+import TextScaleLimit from '../text/TextScaleLimit';
 
 /** Shown while mounted. A new `scrollKey` starts its content at the top. */
 export default function Popup({
@@ -49,13 +50,11 @@ export default function Popup({
             {marginTop: top + 20, marginBottom: bottom + 20},
           ]}>
           <View style={styles.titleBar}>
-            <Label
-              role="heading"
-              kind="title"
-              maxFontSizeMultiplier={1.4}
-              style={styles.title}>
-              {title}
-            </Label>
+            <TextScaleLimit>
+              <Label role="heading" kind="title" style={styles.title}>
+                {title}
+              </Label>
+            </TextScaleLimit>
             <GlyphButton
               icon="close"
               label={t('common.close')}

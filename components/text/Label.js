@@ -1,12 +1,15 @@
+import {useContext} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import {FONTS} from '../../styles/metrics';
 import {useTheme} from '../../styles/theming';
+import {TextScaleContext} from './TextScaleLimit';
 
 /** All text. `kind` picks the size and weight, `tone` the theme's colour. */
 export default function Label({kind = 'body', tone = 'ink', style, ...props}) {
   const theme = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={useContext(TextScaleContext)}
       lineBreakStrategyIOS="hangul-word"
       style={[styles.base, styles[kind], {color: theme[tone]}, style]}
       {...props}

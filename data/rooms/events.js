@@ -19,9 +19,12 @@ export async function applyRoomEvent(event) {
   const room = roomById(roomId);
   if (version <= room?.version) return;
 
-  if (type === 'member_left' && userId === myId()) {
+  // An event about this user may come from their other device, and lacks the
+  // seconds read, so it too is fetched.
+  const aboutMe = userId === myId();
+  if (type === 'member_left' && aboutMe) {
     dropRoom(roomId);
-  } else if (CHANGES[type] && room?.version === version - 1) {
+  } else if (CHANGES[type] && !aboutMe && room?.version === version - 1) {
     keepRoom({...room, ...CHANGES[type](room, event), version});
   } else {
     await refreshRoom(roomId);

@@ -6,14 +6,14 @@ function enlargeText(scale) {
     const key = Object.keys(element).find((it) =>
       it.startsWith('__reactFiber'),
     );
-    for (let fiber = element[key], up = 0; fiber && up < 4; up += 1) {
+    for (let fiber = element[key], up = 0; fiber && up < 6; up += 1) {
       const cap = fiber.memoizedProps?.maxFontSizeMultiplier;
       if (cap) return cap;
       fiber = fiber.return;
     }
     return scale;
   }
-  for (const element of document.querySelectorAll('[dir="auto"]')) {
+  for (const element of document.querySelectorAll('body [dir]')) {
     const {fontFamily, fontSize, lineHeight} = getComputedStyle(element);
     if (element.dataset.enlarged || fontFamily.includes('Material')) continue;
     const factor = Math.min(scale, capOf(element));
@@ -59,7 +59,7 @@ function findFaults() {
   }
 
   const screen = document.body.getBoundingClientRect();
-  for (const text of all('[dir="auto"]:not(input,textarea)')) {
+  for (const text of all('body [dir]:not(input,textarea)')) {
     const words = text.textContent;
     const {left, right} = text.getBoundingClientRect();
     const overflows = text.scrollWidth > text.clientWidth + 1;

@@ -4,6 +4,7 @@ import ButtonRow from '../../components/buttons/ButtonRow';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import Pending from '../../components/Pending';
+import TextScaleLimit from '../../components/text/TextScaleLimit';
 import {useRooms} from '../../data/rooms/store';
 import {sync, useSync} from '../../data/sync';
 import useTranslator from '../../logic/localization/useTranslator';
@@ -32,21 +33,23 @@ export default function Home({navigation}) {
         <RefreshControl refreshing={pull.busy} onRefresh={pull.run} />
       }
       footer={
-        <ButtonRow style={styles.buttons}>
-          <Button
-            kind="light"
-            icon="add"
-            label={t('create.title')}
-            onPress={() => navigation.navigate('CreateRoom')}
-            testID="home.create"
-          />
-          <Button
-            icon="login"
-            label={t('join.title')}
-            onPress={() => navigation.navigate('Join', {})}
-            testID="home.join"
-          />
-        </ButtonRow>
+        <TextScaleLimit>
+          <ButtonRow style={styles.buttons}>
+            <Button
+              kind="light"
+              icon="add"
+              label={t('create.title')}
+              onPress={() => navigation.navigate('CreateRoom')}
+              testID="home.create"
+            />
+            <Button
+              icon="login"
+              label={t('join.title')}
+              onPress={() => navigation.navigate('Join', {})}
+              testID="home.join"
+            />
+          </ButtonRow>
+        </TextScaleLimit>
       }
       testID="home">
       {known ? (

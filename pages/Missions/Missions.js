@@ -7,6 +7,7 @@ import Page from '../../components/Page';
 import Pending from '../../components/Pending';
 import Spread from '../../components/Spread';
 import Label from '../../components/text/Label';
+import TextScaleLimit from '../../components/text/TextScaleLimit';
 import {countChapters} from '../../contract/places';
 import api from '../../data/api/calls';
 import usePagedList from '../../data/usePagedList';
@@ -93,13 +94,15 @@ export default withRoom(function Missions({room, navigation}) {
       title={t('missions.title')}
       onBack={navigation.goBack}
       testID="missions">
-      <View style={styles.top}>
-        {items && !failure ? <StaleBanner testID="missions.stale" /> : null}
-        <Summary room={room} />
-        {!items || failure ? (
-          <Pending failure={failure} onRetry={reload} testID="missions" />
-        ) : null}
-      </View>
+      <TextScaleLimit>
+        <View style={styles.top}>
+          {items && !failure ? <StaleBanner testID="missions.stale" /> : null}
+          <Summary room={room} />
+          {!items || failure ? (
+            <Pending failure={failure} onRetry={reload} testID="missions" />
+          ) : null}
+        </View>
+      </TextScaleLimit>
       {items ? (
         <FlashList
           data={rows}

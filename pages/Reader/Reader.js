@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import Popup from '../../components/popups/Popup';
+import TextScaleLimit from '../../components/text/TextScaleLimit';
 import {hasBibleText} from '../../data/bible';
 import {quoteInDraft} from '../../data/meditations';
 import {formatMission} from '../../logic/localization/references';
@@ -69,8 +70,10 @@ export default function Reader({route, navigation}) {
           <TimerBar target={target} idleClock={idleClock} scrolled={scrolled} />
         }>
         <View style={styles.paper}>
-          <StaleBanner style={styles.banner} testID="reader.stale" />
-          <ClosedBanner target={target} />
+          <TextScaleLimit>
+            <StaleBanner style={styles.banner} testID="reader.stale" />
+            <ClosedBanner target={target} />
+          </TextScaleLimit>
           <VerseList
             target={target}
             onScroll={idleClock.touch}

@@ -8,11 +8,8 @@ import ConfirmPopup from '../../components/popups/ConfirmPopup';
 import Spread from '../../components/Spread';
 import FailureText from '../../components/text/FailureText';
 import Label from '../../components/text/Label';
-import {markSeen, useRooms} from '../../data/rooms/store';
+import TextScaleLimit from '../../components/text/TextScaleLimit';
 import {useServerNow} from '../../data/serverClock';
-import {recordTimerEvent} from '../../data/timer/queue';
-import {selectReading, useReadings} from '../../data/timer/readings';
-import useMyProgress from '../../data/timer/useMyProgress';
 import {
   formatClock,
   formatDeadline,
@@ -23,8 +20,8 @@ import {secondsRead} from '../../logic/progress';
 import useAction from '../../logic/useAction';
 import {SPACE} from '../../styles/metrics';
 import {themedStyles} from '../../styles/theming';
-import useLeaveGuard from '../parts/useLeaveGuard';
-import useAutoPause from './useAutoPause';
+import ReaderQuestions from './ReaderQuestions';
+import useReadingTimer from './useReadingTimer';
 
 const NEXT_ACTION = {
   notStarted: {action: 'start', icon: 'play-arrow'},
@@ -61,115 +58,59 @@ export default function TimerBar({target, idleClock, scrolled}) {
   const t = useTranslator();
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
-  const {roomId, mission} = target;
-  const {progress, state} = useMyProgress(mission.id);
-  const sawLastVerse = useReadings(
-    (readings) => selectReading(readings, mission.id).sawLastVerse,
-  );
-  const isCurrent = useRooms(
-    ({byId}) => byId[roomId]?.currentMission?.id === mission.id,
-  );
-  const movesOnAlone = useRooms(
-    ({byId, seen}) =>
-      isCurrent &&
-      byId[roomId]?.members.length === 1 &&
-      !seen[roomId].warnedAlone,
-  );
-  const [idled, setIdled] = useState(false);
-  const [askedToStart, setAskedToStart] = useState(false);
+  const timer = useReadingTimer(target, idleClock);
+  const step = useAction(timer.send);
   const [askingAlone, setAskingAlone] = useState(false);
-
-  const next = NEXT_ACTION[state];
-  const ready = sawLastVerse && (state === 'reading' || state === 'paused');
-  const guard = useLeaveGuard(ready);
-  useAutoPause({
-    target,
-    running: state === 'reading',
-    idleClock,
-    onIdle: () => setIdled(true),
-  });
-
-  async function complete() {
-    await recordTimerEvent(target, 'complete');
-    if (movesOnAlone) markSeen(roomId, {warnedAlone: true});
-    guard.leave();
-  }
-
-  const step = useAction(async (action) => {
-    setIdled(false);
-    await (action === 'complete'
-      ? complete()
-      : recordTimerEvent(target, action));
-  });
-
-  const hint = t(`reader.hints.${pickHint({state, ready, idled, isCurrent})}`, {
-    deadline: formatDeadline(t, mission.deadlineAt),
+  const next = NEXT_ACTION[timer.state];
+  const hint = t(`reader.hints.${pickHint(timer)}`, {
+    deadline: formatDeadline(t, target.mission.deadlineAt),
   });
 
   return (
     <View style={[styles.bar, {paddingBottom: Math.max(bottom, SPACE)}]}>
-      <Spread>
-        <Elapsed progress={progress} />
-        <Label role="status" aria-live="polite" testID="reader.hint">
-          {hint}
-        </Label>
-      </Spread>
-      {step.failure ? (
-        <Card>
-          <FailureText failure={step.failure} testID="reader.failure" />
-        </Card>
-      ) : null}
-      {next ? (
-        <ButtonRow>
-          <Button
-            kind={state === 'notStarted' ? 'filled' : 'light'}
-            icon={next.icon}
-            label={t(`reader.${next.action}`)}
-            onPress={() => step.run(next.action)}
-            testID={`reader.${next.action}`}
-          />
-          <Button
-            icon="check"
-            label={t('reader.complete')}
-            accessibilityHint={hint}
-            disabled={!ready}
-            onPress={() =>
-              movesOnAlone ? setAskingAlone(true) : step.run('complete')
-            }
-            testID="reader.complete"
-          />
-        </ButtonRow>
-      ) : null}
-      {scrolled && isCurrent && state === 'notStarted' && !askedToStart ? (
-        <ConfirmPopup
-          title={t('reader.askStartTitle')}
-          lines={[t('reader.askStart')]}
-          confirmLabel={t('reader.start')}
-          onConfirm={() => recordTimerEvent(target, 'start')}
-          onClose={() => setAskedToStart(true)}
-          other={{label: t('reader.justLook')}}
-          testID="reader.askStart"
-        />
-      ) : null}
+      <TextScaleLimit>
+        <Spread>
+          <Elapsed progress={timer.progress} />
+          <Label role="status" aria-live="polite" testID="reader.hint">
+            {hint}
+          </Label>
+        </Spread>
+        {step.failure ? (
+          <Card>
+            <FailureText failure={step.failure} testID="reader.failure" />
+          </Card>
+        ) : null}
+        {next ? (
+          <ButtonRow>
+            <Button
+              kind={timer.state === 'notStarted' ? 'filled' : 'light'}
+              icon={next.icon}
+              label={t(`reader.${next.action}`)}
+              onPress={() => step.run(next.action)}
+              testID={`reader.${next.action}`}
+            />
+            <Button
+              icon="check"
+              label={t('reader.complete')}
+              accessibilityHint={hint}
+              disabled={!timer.ready}
+              onPress={() =>
+                timer.movesOnAlone ? setAskingAlone(true) : step.run('complete')
+              }
+              testID="reader.complete"
+            />
+          </ButtonRow>
+        ) : null}
+      </TextScaleLimit>
+      <ReaderQuestions timer={timer} scrolled={scrolled} />
       {askingAlone ? (
         <ConfirmPopup
           title={t('reader.aloneTitle')}
           lines={[t('reader.alone')]}
           confirmLabel={t('reader.complete')}
-          onConfirm={complete}
+          onConfirm={() => timer.send('complete')}
           onClose={() => setAskingAlone(false)}
           testID="reader.askAlone"
-        />
-      ) : null}
-      {guard.asking ? (
-        <ConfirmPopup
-          title={t('reader.askCompleteTitle')}
-          lines={[t('reader.askComplete'), movesOnAlone && t('reader.alone')]}
-          confirmLabel={t('reader.complete')}
-          onConfirm={complete}
-          onClose={guard.stay}
-          other={{label: t('reader.leaveAnyway'), onPress: guard.leave}}
-          testID="reader.askComplete"
         />
       ) : null}
     </View>

@@ -31,7 +31,7 @@ export default function useAutoPause({target, running, idleClock, onIdle}) {
       }
     }
 
-    idleClock.touch();
+    idleClock.restart();
     check();
     keepScreenAwake(true);
     const timer = setInterval(check, CHECK_MS);

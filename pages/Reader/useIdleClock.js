@@ -4,16 +4,22 @@ import {serverNow} from '../../data/serverClock';
 
 const IDLE_MS = 30 * MINUTE;
 
+function createIdleClock() {
+  let idleAt = 0;
+  function restart() {
+    idleAt = serverNow() + IDLE_MS;
+  }
+  return {
+    restart,
+    idleAt: () => idleAt,
+    // A touch that wakes a sleeping device does not make the sleep count.
+    touch() {
+      if (serverNow() < idleAt) restart();
+    },
+  };
+}
+
 /** Knows when the reader will have gone 30 minutes without a touch or scroll. */
 export default function useIdleClock() {
-  const [clock] = useState(() => {
-    let touchedAt = serverNow();
-    return {
-      touch() {
-        touchedAt = serverNow();
-      },
-      idleAt: () => touchedAt + IDLE_MS,
-    };
-  });
-  return clock;
+  return useState(createIdleClock)[0];
 }
