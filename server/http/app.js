@@ -1,10 +1,8 @@
 const Fastify = require('fastify');
-const {
-  serializerCompiler,
-  validatorCompiler,
-} = require('fastify-type-provider-zod');
+const {validatorCompiler} = require('fastify-type-provider-zod');
 const {LIMITS, SECOND} = require('../../contract/limits');
 const {Refusal} = require('../Refusal');
+const {serializerOf} = require('../serializerOf');
 const {answerError} = require('./answerError');
 const {requireIdentity} = require('./identity');
 const {describeApi} = require('./openApi');
@@ -43,7 +41,7 @@ function createApp({trustedProxies}, logStream) {
     return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(({schema}) => serializerOf(schema));
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw new Refusal('NOT_FOUND');
@@ -58,7 +56,7 @@ function createApp({trustedProxies}, logStream) {
 
 async function addRoutes(app, context) {
   app.decorate('context', context);
-  await addSecurityHeaders(app, context.settings);
+  addSecurityHeaders(app, context.settings);
   await describeApi(app);
   await app.register(require('@fastify/websocket'), {
     options: {

@@ -1,9 +1,10 @@
-const helmet = require('@fastify/helmet');
+const helmet = require('helmet');
 
-async function addSecurityHeaders(app, {publicUrl}) {
+function addSecurityHeaders(app, {publicUrl}) {
   // On plain http, as on a church's own network, these would break the preview.
   const https = publicUrl?.startsWith('https:') ?? false;
-  await app.register(helmet, {
+  // Built once: @fastify/helmet would build it again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -23,10 +24,10 @@ async function addSecurityHeaders(app, {publicUrl}) {
     originAgentCluster: https,
     xFrameOptions: {action: 'deny'},
   });
-  // The preview's files set their own.
   app.addHook('onRequest', (request, reply, done) => {
+    // The preview's files set their own.
     reply.header('cache-control', 'no-store');
-    done();
+    setHeaders(request.raw, reply.raw, done);
   });
 }
 

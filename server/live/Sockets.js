@@ -1,11 +1,11 @@
 const {clearInterval, setInterval} = require('node:timers');
 const {socketEvent} = require('../../contract/events');
+const {serializerOf} = require('../serializerOf');
 
 const MISSED_PONGS = 2;
 const CLOSE = {goingAway: 1001, restart: 1012, sessionExpired: 4401};
 
-/** The schema drops any field that it does not list. */
-const toFrame = (event) => JSON.stringify(socketEvent.parse(event));
+const toFrame = serializerOf(socketEvent);
 
 /** This process's open sockets, by user. */
 class Sockets {

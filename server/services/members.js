@@ -3,7 +3,7 @@ const {Refusal, tooMany} = require('../Refusal');
 const {isOpen} = require('../rules/gate');
 const codes = require('../sql/codes');
 const memberships = require('../sql/memberships');
-const missions = require('../sql/missions');
+const progress = require('../sql/progress');
 const {requireHost, requireMember} = require('./access');
 const {guessesFrom, guessesOfUser, holdAllowances} = require('./attempts');
 const {dismissMember, releaseMember} = require('./departures');
@@ -31,7 +31,7 @@ async function admit(change, room, user, nickname) {
   // Someone who comes back brings their misses and their progress.
   const [membership, {state, lastStartedAt}] = await Promise.all([
     memberships.find(session, arrival),
-    missions.findWithProgress(session, {
+    progress.find(session, {
       missionId: room.mission.id,
       userId: user.id,
     }),

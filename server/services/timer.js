@@ -4,7 +4,6 @@ const {isOpen} = require('../rules/gate');
 const {clampTime, isFresh, newSeconds} = require('../rules/readingTime');
 const {localDay} = require('../rules/streak');
 const calls = require('../sql/calls');
-const missions = require('../sql/missions');
 const progressRows = require('../sql/progress');
 const records = require('../sql/records');
 const {requireReader} = require('./access');
@@ -12,7 +11,7 @@ const {transact} = require('./transact');
 const {progressIn, showProgress} = require('./views');
 
 /** Adds to the user's own record, which outlives any room. */
-function addToRecord({session}, event, {mission, step, otherSessions}) {
+function addToRecord({session}, event, {mission, step}) {
   const {userId, missionId, clientId, timeZone} = event;
   const ended = step.session;
   const finished = step.progress.state === 'finished';
@@ -29,7 +28,7 @@ function addToRecord({session}, event, {mission, step, otherSessions}) {
   if (ended || finished) {
     records.addToTotals(session, {
       userId,
-      seconds: ended ? newSeconds(ended, otherSessions) : 0,
+      seconds: ended ? newSeconds(ended, mission.otherSessions) : 0,
       missions: Number(finished),
     });
   }
@@ -58,16 +57,14 @@ const applyTimerEvent = (context, event) =>
     const {session} = change;
     const {userId, missionId, action, clientId} = event;
     const call = {userId, kind: 'timer', clientId};
-    const mayEndSession = action === 'pause' || action === 'complete';
-    const [room, mission, earlier, otherSessions] = await Promise.all([
+    const [room, mission] = await Promise.all([
       change.enter({userId, missionId}),
-      missions.findWithProgress(session, event),
-      calls.find(session, call),
-      mayEndSession ? records.findSessionsDuring(session, event) : [],
+      progressRows.findForEvent(session, {...call, missionId}),
     ]);
     requireReader(room, mission);
     const {now} = change;
-    if (earlier) return answer(earlier.result, mission, now);
+    if (mission.earlierOutcome)
+      return answer(mission.earlierOutcome, mission, now);
 
     const at = clampTime(event.at ? Date.parse(event.at) : now, {
       earliest: mission.lastEventAt ?? mission.openedAt,
@@ -87,7 +84,7 @@ const applyTimerEvent = (context, event) =>
       late: Number(state === 'finished' && !isOpen(mission)),
     };
     progressRows.save(session, progress);
-    addToRecord(change, event, {mission, step, otherSessions});
+    addToRecord(change, event, {mission, step});
     if (isOpen(mission) && room.callerState === 'active') {
       tellRoom(change, room, event, {state, at});
     }

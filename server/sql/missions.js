@@ -1,4 +1,4 @@
-const {all, first, insert, update} = require('../database/statement');
+const {all, insert, update} = require('../database/statement');
 
 const OPENING = [
   'id',
@@ -43,11 +43,9 @@ const selectFinishers = (db) =>
 
 module.exports = {
   selectMissions,
+  selectWithProgress,
   insert: insert('missions', OPENING),
   close: update('missions', ['id'], CLOSING),
-  findWithProgress: first((db, {missionId, userId}) =>
-    selectWithProgress(db, userId).where('missions.id', '=', missionId),
-  ),
   findHistory: all(
     (db, {roomId, userId, before, limit}, {jsonArrayFrom}) =>
       selectWithProgress(db, userId)

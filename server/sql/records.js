@@ -1,4 +1,4 @@
-const {all, first, include, insert, write} = require('../database/statement');
+const {first, include, insert, write} = require('../database/statement');
 
 module.exports = {
   insertSession: insert('readingSessions', [
@@ -9,19 +9,6 @@ module.exports = {
     'endedAt',
     'seconds',
   ]),
-  /** The user's sessions that ended after the running one on a mission began. */
-  findSessionsDuring: all((db, {userId, missionId}) =>
-    db
-      .selectFrom('readingSessions')
-      .select(['startedAt', 'endedAt'])
-      .where('userId', '=', userId)
-      .where('endedAt', '>', (eb) =>
-        eb
-          .selectFrom('progress')
-          .select('lastStartedAt')
-          .where((where) => where.and({missionId, userId})),
-      ),
-  ),
   addToTotals: write((db, {userId, seconds, missions}) =>
     db
       .updateTable('users')
