@@ -23,7 +23,7 @@ function isInstalled(root) {
 const SQLITE_ADDON =
   'node_modules/better-sqlite3/build/Release/better_sqlite3.node';
 
-// All output goes to stderr, since `npm pack` prints the package's name on stdout.
+// All output goes to stderr, so that `npm pack --silent` prints only its file.
 function npm(command) {
   execSync(`npm ${command} --loglevel=error`, {
     cwd: ROOT,

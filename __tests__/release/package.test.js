@@ -13,7 +13,7 @@ const npm = (cwd, ...words) =>
 let server, url;
 
 beforeAll(async () => {
-  const tarball = npm(ROOT, 'pack', `--pack-destination=${folder}`);
+  const tarball = npm(ROOT, 'pack', '--silent', `--pack-destination=${folder}`);
   fs.writeFileSync(path.join(folder, 'package.json'), '{}');
   npm(folder, 'install', '--no-audit', `./${tarball}`);
   server = spawn(installed('.bin/group-bible-reading'), {
