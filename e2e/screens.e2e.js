@@ -33,7 +33,7 @@ function camera(phone, name) {
     await phone.page.evaluate(() => document.fonts.ready);
     await phone.page.evaluate(enlargeText, textScale);
     await expect.soft
-      .poll(() => phone.page.evaluate(findFaults), {
+      .poll(() => findFaults(phone.page), {
         message: testId,
         timeout: 3000,
       })

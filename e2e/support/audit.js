@@ -1,6 +1,6 @@
-// Both functions run inside the page.
+const {contrast} = require('../../jest/app/contrast');
 
-/** Does to all text what a phone's text size setting does. */
+/** Runs in the page. Does to all text what a phone's text size setting does. */
 function enlargeText(scale) {
   function capOf(element) {
     const key = Object.keys(element).find((it) =>
@@ -23,9 +23,10 @@ function enlargeText(scale) {
   }
 }
 
-/** What on screen is too small to tap, unnamed, cut off, faint or untranslated. */
-function findFaults() {
+/** Runs in the page. */
+function inspectPage() {
   const faults = [];
+  const texts = [];
   const inView = (element) =>
     element.checkVisibility() && !element.closest('[aria-hidden="true"]');
   const all = (selector) =>
@@ -42,15 +43,6 @@ function findFaults() {
     if (Math.min(width, height) < 43.9) faults.push(`small: ${name}`);
   }
 
-  function luminance(colour) {
-    const [red, green, blue] = colour
-      .match(/[\d.]+/g)
-      .map((value) => value / 255)
-      .map((value) =>
-        value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
-      );
-    return 0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05;
-  }
   function backgroundOf(element) {
     const {backgroundColor} = getComputedStyle(element);
     return backgroundColor.startsWith('rgb(')
@@ -66,16 +58,25 @@ function findFaults() {
     if (left < screen.left || right > screen.right + 1 || overflows) {
       faults.push(`cut off: ${words}`);
     }
-    const pair = [getComputedStyle(text).color, backgroundOf(text)].map(
-      luminance,
-    );
-    if (Math.max(...pair) / Math.min(...pair) < 4.5)
-      faults.push(`faint: ${words}`);
+    texts.push({
+      words,
+      colours: [getComputedStyle(text).color, backgroundOf(text)],
+    });
     if (/\[missing|undefined|NaN|%\{/.test(words + text.ariaLabel)) {
       faults.push(`untranslated: ${words}`);
     }
   }
-  return faults;
+  return {faults, texts};
+}
+
+/** What on screen is too small to tap, unnamed, cut off, faint or untranslated. */
+async function findFaults(page) {
+  const {faults, texts} = await page.evaluate(inspectPage);
+  const channels = (colour) => colour.match(/\d+/g).map(Number);
+  const faint = texts.filter(
+    ({colours}) => contrast(...colours.map(channels)) < 4.5,
+  );
+  return [...faults, ...faint.map(({words}) => `faint: ${words}`)];
 }
 
 module.exports = {enlargeText, findFaults};

@@ -1,0 +1,85 @@
+import {ERRORS} from '../../contract/errors';
+import {DAY, HOUR, MINUTE} from '../../contract/limits';
+import {describeFailure, formatNames} from '../../logic/localization/phrases';
+import {formatRange} from '../../logic/localization/references';
+import {
+  formatClock,
+  formatDeadline,
+  formatTimeLeft,
+  recentDays,
+} from '../../logic/localization/times';
+import english from '../../logic/localization/translations/en.json';
+import korean from '../../logic/localization/translations/ko.json';
+import {translatorFor} from '../../logic/localization/translator';
+import phone from '../../jest/phone';
+
+const [en, ko] = ['en', 'ko'].map(translatorFor);
+
+// A plural or a list is one entry.
+const keysOf = (entry, path = '') =>
+  typeof entry === 'string' || Array.isArray(entry) || 'one' in entry
+    ? [path]
+    : Object.entries(entry).flatMap(([key, it]) =>
+        keysOf(it, `${path}.${key}`),
+      );
+
+test('both languages have every entry', () => {
+  expect(keysOf(korean)).toEqual(keysOf(english));
+});
+
+test('a phone in a third language gets English', () => {
+  phone.language = 'fr';
+  expect(translatorFor(null)('home.title')).toBe('Home');
+});
+
+test('every refusal has its own words, and an unknown one has some', () => {
+  const unknown = describeFailure(en, {code: 'FROM_A_LATER_SERVER'});
+  expect(unknown.title).toBe('That did not work');
+  for (const code of Object.keys(ERRORS).filter(
+    (it) => !it.startsWith('TOO_'),
+  )) {
+    expect(describeFailure(en, {code})).not.toEqual(unknown);
+  }
+});
+
+test.each([
+  [[45, 3], [45, 6], 'Romans 3–6', '로마서 3–6장'],
+  [[1, 50], [2, 2], 'Genesis 50 – Exodus 2', '창세기 50장 – 출애굽기 2장'],
+  [[19, 23], [19, 23], 'Psalm 23', '시편 23편'],
+  [[19, 23], [19, 24], 'Psalms 23–24', '시편 23–24편'],
+  [[18, 42], [19, 1], 'Job 42 – Psalm 1', '욥기 42장 – 시편 1편'],
+])('%j to %j reads "%s" and "%s"', (start, end, ...expected) => {
+  const places = [start, end].map(([book, chapter]) => ({book, chapter}));
+  expect([en, ko].map((t) => formatRange(t, ...places))).toEqual(expected);
+});
+
+test('times read naturally, and never promise more than is left', () => {
+  const left = [2 * DAY, 2 * DAY - 1, 4 * HOUR - 1, 2 * MINUTE - 1, 999];
+  expect(left.map((ms) => formatTimeLeft(en, ms))).toEqual([
+    '2 d',
+    '1 d 23 h',
+    '3 h',
+    '1 min',
+    'under 1 min',
+  ]);
+  expect([252, 172798].map(formatClock)).toEqual(['04:12', '47:59:58']);
+  const pastNoon = new Date(2027, 0, 6, 12, 5);
+  expect(formatDeadline(en, pastNoon)).toBe('Wed 12:05');
+  expect(formatDeadline(ko, pastNoon)).toBe('수요일 오후 12:05');
+});
+
+test('recent days are dates, across the end of a month', () => {
+  const days = recentDays(new Date(2027, 2, 1, 0, 30), 3);
+  expect(days.map(({key}) => key)).toEqual([
+    '2027-02-27',
+    '2027-02-28',
+    '2027-03-01',
+  ]);
+});
+
+test('a long list of names is cut, but never for one name', () => {
+  const names = ['A', 'B', 'C', 'D', 'E'];
+  expect(formatNames(en, names.slice(0, 4))).toBe('A, B, C and D');
+  expect(formatNames(en, names)).toBe('A, B, C and 2 more');
+  expect(formatNames(ko, names)).toBe('A, B, C 님 외 2명');
+});
