@@ -66,8 +66,6 @@ async function addRoutes(app, context) {
       handleProtocols: () => 'bearer',
     },
     preClose: async () => context.sockets.shutDown(),
-    // Such as a frame over the limit, for which `ws` has sent its close code.
-    errorHandler: (error, socket) => socket.close(),
   });
   app.register(require('../routes/pages'));
   app.register(require('../routes/open'));

@@ -30,6 +30,8 @@ class Sockets {
       this.#sendHeartbeat(userId, socket);
     }, this.#options.heartbeatMs);
     socket.on('pong', () => (missedPongs = 0));
+    // Such as a frame over the limit. `ws` closes the socket, with the reason.
+    socket.on('error', () => {});
     socket.on('close', () => {
       clearInterval(timer);
       const others = this.#of(userId).filter((other) => other !== socket);
