@@ -12,6 +12,8 @@ import {VERSE_SIZES} from '../../styles/metrics';
 import VerseRow from './VerseRow';
 
 const VIEWABILITY = {itemVisiblePercentThreshold: 50, minimumViewTime: 150};
+// Drawn in one pass. The default, two rows at a time, lays the page out each time.
+const FIRST_SCREENFUL = {initialDrawBatchSize: 10};
 const ROWS_TO_COUNT_AS_SCROLLING = 3;
 
 const listRows = ({chapters}) => [
@@ -77,6 +79,7 @@ export default function VerseList({
       keyExtractor={verseKey}
       getItemType={kindOf}
       initialScrollIndex={readingOf(mission.id).row || undefined}
+      overrideProps={FIRST_SCREENFUL}
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={notePlace}
       onScroll={onScroll}

@@ -3,14 +3,16 @@ import {View} from 'react-native';
 import Banner from '../../components/Banner';
 import {markSeen, useSeen} from '../../data/rooms/store';
 import useTranslator from '../../logic/localization/useTranslator';
+import useOnScreen from '../parts/useOnScreen';
 import Seal from './Seal';
 
 /**
  * The moment a mission opens: why it did, and its card unsealing. It waits until
  * the member is looking, and plays once.
  */
-export default function Opening({room, watched, onBegin, children}) {
+export default function Opening({room, covered, onBegin, children}) {
   const t = useTranslator();
+  const watched = useOnScreen() && !covered;
   const {index} = room.currentMission;
   const unseen = index > useSeen(room.id).missionIndex;
   const [announced, setAnnounced] = useState(null);

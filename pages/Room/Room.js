@@ -16,20 +16,24 @@ import Opening from './Opening';
 import RoomLinks from './RoomLinks';
 import RoomNews from './RoomNews';
 
+// A component of its own, so that leaving the page does not redraw all of it.
+function WhileOnScreen({roomId}) {
+  const onScreen = useOnScreen();
+  useEffect(() => {
+    if (!onScreen) return undefined;
+    // A failure shows as the stale banner.
+    refreshRoom(roomId).catch(() => {});
+    return watchRoom(roomId);
+  }, [onScreen, roomId]);
+  return null;
+}
+
 export default withRoom(function Room({room, justCreated, navigation}) {
   const t = useTranslator();
-  const onScreen = useOnScreen();
   const [invite, setInvite] = useState(justCreated && {shareAtOnce: true});
   const announcing = useAnnouncements(({list}) => list.length > 0);
   const scroll = useRef(null);
   const active = room.status === 'active';
-
-  useEffect(() => {
-    if (!onScreen) return undefined;
-    // A failure shows as the stale banner.
-    refreshRoom(room.id).catch(() => {});
-    return watchRoom(room.id);
-  }, [onScreen, room.id]);
 
   return (
     <Page
@@ -45,13 +49,14 @@ export default withRoom(function Room({room, justCreated, navigation}) {
       }
       scrollRef={scroll}
       testID="room">
+      <WhileOnScreen roomId={room.id} />
       <StaleBanner testID="room.stale" />
       {active ? (
         <>
           <RoomNews room={room} />
           <Opening
             room={room}
-            watched={onScreen && !announcing && !invite}
+            covered={announcing || Boolean(invite)}
             onBegin={() => scroll.current.scrollTo({y: 0, animated: false})}>
             <MissionCard room={room} />
           </Opening>
