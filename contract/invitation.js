@@ -13,8 +13,12 @@ const CODE_SHAPE = /^\d{3}\D*\d{3}$/;
 
 const digitsOf = (text) => text.replace(/\D/g, '');
 
+// These go first, since normalising a long run of marks takes quadratic time.
+const MARK_OR_ZERO_WIDTH = /\p{M}|\uff9e|\uff9f|\p{Cf}/gu;
+
 /** Full-width digits become plain ones, and zero-width characters go. */
-const plainText = (text) => text.normalize('NFKC').replace(/\p{Cf}/gu, '');
+const plainText = (text) =>
+  text.replace(MARK_OR_ZERO_WIDTH, '').normalize('NFKC');
 
 /** The code of the last invitation link in the text, where ours puts it. */
 const codeInLink = (text) => [...text.matchAll(LINK)].pop()?.[1] ?? null;

@@ -8,7 +8,11 @@ const UNSTORABLE = /[\0\p{Surrogate}]/u;
 const UNSAFE_IN_NAME =
   /[\p{Cc}\p{Surrogate}\u2028\u2029\u202a-\u202e\u2066-\u2069]/u;
 
-const tidyText = (text) => text.normalize('NFC').trim();
+// Normalising takes quadratic time over a run of accents, so it is spared one.
+const ACCENT_TOWER = /\p{M}{64}/u;
+
+const tidyText = (text) =>
+  (ACCENT_TOWER.test(text) ? text : text.normalize('NFC')).trim();
 
 /** Counts as a person does: a family emoji or a decomposed 한 is one. */
 const countCharacters = (text) => countGraphemes(tidyText(text));
@@ -21,10 +25,8 @@ function findProblem(text, {max, forbidden}) {
   if (!VISIBLE.test(text)) return 'invisible';
   const characters = countGraphemes(text);
   if (characters > max) return 'tooLong';
-  if (countBytes(text) > characters * LIMITS.bytesPerCharacter) {
-    return 'tooHeavy';
-  }
-  return null;
+  const tooManyBytes = countBytes(text) > characters * LIMITS.bytesPerCharacter;
+  return tooManyBytes || ACCENT_TOWER.test(text) ? 'tooHeavy' : null;
 }
 
 const describeProblem = (problem, max) =>

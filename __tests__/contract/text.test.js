@@ -39,6 +39,12 @@ test.each([
   expect(problemOf(text.nickname, typed)).toBe(problem);
 });
 
+test('a tower of accents is refused in a long text too, without being normalised', () => {
+  const tower = `${'a'.repeat(100)}${'\u0301\u0316'.repeat(32)}`;
+  expect(text.tidyText(tower)).toBe(tower);
+  expect(problemOf(text.meditationBody, tower)).toBe('tooHeavy');
+});
+
 test('a meditation may have lines, but no NUL', () => {
   expect(text.meditationBody.parse('a\n\tb')).toBe('a\n\tb');
   expect(problemOf(text.meditationBody, 'a\0b')).toBe('control');
