@@ -78,12 +78,13 @@ describe('codes', () => {
 describe('seats', () => {
   let world;
   beforeEach(async () => {
-    world = await startWorld();
+    world = await startWorld(BEHIND_PROXY);
   });
 
   test('80 people racing for 29 seats fill exactly 29', async () => {
     const {room, people} = await world.gather(1);
-    const crowd = await times(80, () => world.signUp());
+    // From one address, its guess counter would already make them take turns.
+    const crowd = await times(80, (n) => world.signUp('Lark', `192.0.2.${n}`));
     const answers = await times(80, (index) => crowd[index].tryCode(room.code));
     expect(tally(answers.map(outcome))).toEqual({200: 29, '409 ROOM_FULL': 51});
     expect((await people[0].view(room)).members).toHaveLength(30);
@@ -240,6 +241,7 @@ describe('guessing', () => {
 
   test.each([
     ['only its own entry counts', (n) => `203.0.113.${n}, 198.51.100.7`],
+    ['a changing port is no new address', (n) => `198.51.100.7:${n}`],
     ['an IPv6 /64 is one address', (n) => `2001:db8:0:1::${n}`],
   ])('behind a trusted proxy, %s', async (_, addressOf) => {
     const world = await startWorld(BEHIND_PROXY);

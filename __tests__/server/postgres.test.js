@@ -54,7 +54,8 @@ onPostgres('several processes on one PostgreSQL', () => {
     storage = await emptyStorage();
   });
 
-  const startTwo = () => times(2, () => startProcess(storage.env));
+  const startTwo = () =>
+    times(2, () => startProcess({...storage.env, TRUST_PROXY: 'loopback'}));
 
   test('they start and migrate at the same moment', async () => {
     const worlds = await times(5, () => startWorld({storage}));
@@ -100,7 +101,9 @@ onPostgres('several processes on one PostgreSQL', () => {
   test('seats and guesses are counted across them', async () => {
     const servers = await startTwo();
     const {room} = await gather(servers[0], 1);
-    const crowd = await times(80, (n) => Person.signUp(servers[n % 2], 'Lark'));
+    const crowd = await times(80, (n) =>
+      Person.signUp(servers[n % 2], 'Lark', `192.0.2.${n}`),
+    );
     const joins = await times(80, (n) => crowd[n].tryCode(room.code));
     expect(tally(joins.map(outcome))).toEqual({200: 29, '409 ROOM_FULL': 51});
 

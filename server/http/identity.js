@@ -1,3 +1,4 @@
+const {isIP} = require('node:net');
 const rateLimit = require('@fastify/rate-limit');
 const {LIMITS, MINUTE} = require('../../contract/limits');
 const {tooMany} = require('../Refusal');
@@ -16,8 +17,11 @@ const tokenOf = ({ws, headers}) =>
     ? headers['sec-websocket-protocol']?.match(/^bearer, *(\S+)$/)?.[1]
     : headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 
-/** The caller's address as the limits count it: IPv6 by its /64. */
-const addressOf = (request) => rateLimit.normalizeIP(request.ip ?? '');
+/**
+ * The caller's address as the limits count it: IPv6 by its /64, and anything
+ * else that a proxy may forward, such as an address with a port, as one.
+ */
+const addressOf = ({ip}) => (isIP(ip) ? rateLimit.normalizeIP(ip) : 'unknown');
 
 /** Gives every route of `app` a `request.user`, within that user's rate. */
 async function requireIdentity(app) {
