@@ -15,6 +15,7 @@ module.exports = async function pages(app) {
   await app.register(require('@fastify/static'), {
     root: PREVIEW,
     preCompressed: true,
+    setHeaders: (response) => response.setHeader('vary', 'accept-encoding'),
   });
 
   app.get('/', page, (request, reply) =>
