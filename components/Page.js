@@ -24,7 +24,7 @@ export default function Page({
 }) {
   const t = useTranslator();
   const styles = useStyles();
-  const {top, left, right} = useSafeAreaInsets();
+  const {top, bottom, left, right} = useSafeAreaInsets();
 
   return (
     <KeyboardAvoidingView
@@ -59,7 +59,10 @@ export default function Page({
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.fill}
-          contentContainerStyle={styles.content}>
+          contentContainerStyle={[
+            styles.content,
+            {paddingBottom: bottom + SPACE},
+          ]}>
           {children}
         </ScrollView>
       )}

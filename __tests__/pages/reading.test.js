@@ -1,5 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {HOUR, MINUTE} from '../../contract/limits';
+import {HOUR, LIMITS, MINUTE} from '../../contract/limits';
 import {startInRoom} from '../../jest/app/world';
 import phone from '../../jest/phone';
 
@@ -34,6 +34,38 @@ test('after a kill, the missing Pause is sent for the last moment seen', async (
   await again.waitFor(async () =>
     expect(Math.floor((await dawn.stats()).totalSeconds / 60)).toBe(10),
   );
+});
+
+test('a third miss in the middle of reading costs neither time nor chapters', async () => {
+  const {world, app, dawn, lark, room} = await startInRoom({firstPsalm: 131});
+  async function larkReads() {
+    await lark.finish((await lark.view(room)).currentMission);
+  }
+  for (let miss = 1; miss < LIMITS.misses; miss += 1) {
+    await larkReads();
+    world.advance(LIMITS.missionMs);
+    await world.sweep();
+  }
+  await larkReads();
+  world.advance(LIMITS.missionMs - MINUTE);
+  await app.seeText('Psalm 133');
+  await app.tap('home.room', 'room.read', 'reader.start');
+  await app.waitFor(() =>
+    expect(app.screen.getByTestId('reader.hint')).toHaveTextContent(
+      /Tap Complete/,
+    ),
+  );
+  world.advance(5 * MINUTE);
+  await world.sweep();
+
+  await app.seeText('You were removed from this room');
+  await app.tap('announcement.ok');
+  await app.see('reader.pause');
+  await app.tap('reader.complete');
+  await app.seeText('Psalm 133 was completed after its mission closed');
+  const {totalSeconds, readChapters} = await dawn.stats();
+  expect(Math.floor(totalSeconds / 60)).toBe(5);
+  expect(readChapters).toEqual([{book: 19, chapter: 133}]);
 });
 
 test('an event that cannot be stored changes nothing, and says so', async () => {

@@ -2,7 +2,7 @@ import {withoutKey} from '../../logic/records';
 import {firstSight} from '../../logic/roomNews';
 import {myId} from '../account/profile';
 import {createStoredState} from '../storedState';
-import {forgetReadings, rememberProgress} from '../timer/readings';
+import {rememberProgress} from '../timer/readings';
 
 /** The rooms as last known, and what this member has `seen` of each. */
 export const useRooms = createStoredState('rooms', {
@@ -21,7 +21,7 @@ export const useSeen = (roomId) => useRooms((state) => state.seen[roomId]);
 export function keepRoom(room) {
   if (room.version < roomById(room.id)?.version) return;
   if (room.currentMission) {
-    rememberProgress(room.id, room.currentMission.id, room.myProgress);
+    rememberProgress(room.currentMission.id, room.myProgress);
   }
   useRooms.update(({byId, seen}) => ({
     byId: {...byId, [room.id]: room},
@@ -33,7 +33,6 @@ const dropCounts = new Map();
 
 export function dropRoom(roomId) {
   dropCounts.set(roomId, (dropCounts.get(roomId) ?? 0) + 1);
-  forgetReadings(roomId);
   useRooms.update(({byId, seen}) => ({
     byId: withoutKey(byId, roomId),
     seen: withoutKey(seen, roomId),

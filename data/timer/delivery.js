@@ -4,14 +4,14 @@ import {announce} from '../messages';
 import {removeFromQueue, useQueue} from './queue';
 import {rememberProgress} from './readings';
 
-async function deliver({roomId, mission, action, at, clientId, timeZone}) {
+async function deliver({mission, action, at, clientId, timeZone}) {
   try {
     const {progress, late} = await api.sendTimerEvent(mission.id, action, {
       clientId,
       at: new Date(at).toISOString(),
       timeZone,
     });
-    rememberProgress(roomId, mission.id, progress);
+    rememberProgress(mission.id, progress);
     if (late && action === 'complete') {
       announce({id: `late.${mission.id}`, kind: 'late', mission});
     }

@@ -20,31 +20,32 @@ export const eventsOf = (events, missionId) =>
 export const isCompleteQueued = ({events}, missionId) =>
   eventsOf(events, missionId).some(({action}) => action === 'complete');
 
-const isReading = (events, {mission}) =>
+const isReading = (events, mission) =>
   replay(readingOf(mission.id).progress, eventsOf(events, mission.id)).state ===
   'reading';
 
-const stamp = (action, at) => ({
+const newEvent = (mission, action, at) => ({
+  mission,
   action,
   at,
   clientId: uuid.v4(),
   timeZone: getTimeZone(),
 });
 
-/** `target` is `{roomId, mission}`. Resolves once the event is on disk. */
-export function recordTimerEvent(target, action) {
-  const event = {...target, ...stamp(action, serverNow())};
+/** Resolves once the event is on disk. */
+export function recordTimerEvent(mission, action) {
+  const event = newEvent(mission, action, serverNow());
   const starts = action === 'start' || action === 'resume';
   return useQueue.commit(({events}) => ({
     events: [...events, event],
-    running: starts ? {target, seenAt: event.at} : null,
+    running: starts ? {mission, seenAt: event.at} : null,
   }));
 }
 
-export function noteStillReading(target) {
+export function noteStillReading(mission) {
   const seenAt = serverNow();
   return useQueue.commit(({events}) =>
-    isReading(events, target) ? {running: {target, seenAt}} : null,
+    isReading(events, mission) ? {running: {mission, seenAt}} : null,
   );
 }
 
@@ -55,7 +56,7 @@ export function noteStillReading(target) {
 export const pauseRunningSession = (at) =>
   useQueue.commit(({events, running}) => {
     if (!running) return null;
-    const pause = {...running.target, ...stamp('pause', at ?? running.seenAt)};
+    const pause = newEvent(running.mission, 'pause', at ?? running.seenAt);
     return {events: [...events, pause], running: null};
   });
 

@@ -7,7 +7,10 @@ import {createStoredState} from '../storedState';
 const KEEP_MS = 90 * DAY;
 const UNREAD = {progress: NOT_STARTED, row: 0, sawLastVerse: false};
 
-/** By mission: the progress that the server has confirmed, and the place reached. */
+/**
+ * By mission: the progress that the server has confirmed, and the place reached.
+ * They are the reader's own, so they outlast a removal from the room.
+ */
 export const useReadings = createStoredState('readings', {byMission: {}});
 
 export const selectReading = (state, missionId) =>
@@ -16,34 +19,23 @@ export const selectReading = (state, missionId) =>
 export const readingOf = (missionId) =>
   selectReading(useReadings.getState(), missionId);
 
-const changeReading = (roomId, missionId, describe) => (state) => {
+function changeReading(missionId, change) {
   const now = Date.now();
-  const reading = selectReading(state, missionId);
-  return {
+  useReadings.update(({byMission}) => ({
     byMission: {
-      ...filterValues(state.byMission, ({usedAt}) => now - usedAt < KEEP_MS),
-      [missionId]: {...reading, ...describe(reading), roomId, usedAt: now},
+      ...filterValues(byMission, ({usedAt}) => now - usedAt < KEEP_MS),
+      [missionId]: {...readingOf(missionId), ...change, usedAt: now},
     },
-  };
-};
+  }));
+}
 
 /** Answers can overtake each other, so progress only ever moves forward. */
-export function rememberProgress(roomId, missionId, wireProgress) {
+export function rememberProgress(missionId, wireProgress) {
   const progress = fromWire(wireProgress);
   if (isFurther(progress, readingOf(missionId).progress)) {
-    useReadings.update(changeReading(roomId, missionId, () => ({progress})));
+    changeReading(missionId, {progress});
   }
 }
 
-export const rememberPlace = (roomId, missionId, {row, atLastVerse}) =>
-  useReadings.update(
-    changeReading(roomId, missionId, ({sawLastVerse}) => ({
-      row,
-      sawLastVerse: sawLastVerse || atLastVerse,
-    })),
-  );
-
-export const forgetReadings = (roomId) =>
-  useReadings.update(({byMission}) => ({
-    byMission: filterValues(byMission, (reading) => reading.roomId !== roomId),
-  }));
+export const rememberPlace = (missionId, {row, atLastVerse}) =>
+  changeReading(missionId, {row, ...(atLastVerse && {sawLastVerse: true})});

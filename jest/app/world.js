@@ -23,9 +23,9 @@ afterEach(async () => {
   Date.now = realNow;
 });
 
-/** `at` is the time to start from. Server and phone share the running clock. */
-async function startWorld({at, drawLength = () => 1, ...options} = {}) {
-  let skew = at ? at - realNow() : 0;
+/** Missions of one chapter, and a running clock that server and phone share. */
+async function startWorld() {
+  let skew = 0;
   const now = () => realNow() + skew;
   Date.now = now;
   const server = await startServer({
@@ -33,8 +33,7 @@ async function startWorld({at, drawLength = () => 1, ...options} = {}) {
     inMemory: true,
     logStream: null,
     now,
-    drawLength,
-    ...options,
+    drawLength: () => 1,
   });
   cleanUps.push(server.close);
 
@@ -115,11 +114,11 @@ function driver({screen, act, fireEvent, waitFor}) {
 }
 
 /** Dawn's phone, looking at Home, in a room of short psalms that Lark hosts. */
-async function startInRoom(options) {
-  const world = await startWorld(options);
+async function startInRoom({firstPsalm = 133} = {}) {
+  const world = await startWorld();
   const [dawn, lark] = [await world.person('Dawn'), await world.person('Lark')];
   const room = await lark.createRoom({
-    rangeStart: {book: 19, chapter: 133},
+    rangeStart: {book: 19, chapter: firstPsalm},
     rangeEnd: {book: 19, chapter: 140},
   });
   await dawn.join(room);

@@ -59,7 +59,7 @@ export default function MissionRecord({room, index, record}) {
   const readLabel = t(unread ? 'missions.readLate' : 'room.read');
 
   function read() {
-    rememberProgress(room.id, id, myProgress);
+    rememberProgress(id, myProgress);
     navigation.navigate('Reader', {roomId: room.id, mission});
   }
 

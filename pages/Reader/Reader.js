@@ -75,7 +75,7 @@ export default function Reader({route, navigation}) {
             <ClosedBanner target={target} />
           </TextScaleLimit>
           <VerseList
-            target={target}
+            mission={target.mission}
             onScroll={idleClock.touch}
             onScrolledAway={() => setScrolled(true)}
             onPressVerse={setVerse}

@@ -28,7 +28,7 @@ const listRows = ({chapters}) => [
 const kindOf = ({kind}) => kind;
 
 export default function VerseList({
-  target: {roomId, mission},
+  mission,
   onScroll,
   onScrolledAway,
   onPressVerse,
@@ -43,7 +43,7 @@ export default function VerseList({
     const indexes = viewableItems.map(({index}) => index);
     const row = Math.min(...indexes);
     const atLastVerse = Math.max(...indexes) >= rows.length - 2;
-    rememberPlace(roomId, mission.id, {row, atLastVerse});
+    rememberPlace(mission.id, {row, atLastVerse});
     if (row >= openedAtRow.current + ROWS_TO_COUNT_AS_SCROLLING) {
       onScrolledAway();
     }

@@ -12,7 +12,7 @@ const CHECK_MS = 5 * SECOND;
  * While the timer runs: keeps the screen awake, notes the moment in case the app
  * is killed, and pauses on leaving, in the background and when idle.
  */
-export default function useAutoPause({target, running, idleClock, onIdle}) {
+export default function useAutoPause({mission, running, idleClock, onIdle}) {
   const watching = useOnScreen() && running;
   const reportIdle = useEffectEvent(onIdle);
 
@@ -25,7 +25,7 @@ export default function useAutoPause({target, running, idleClock, onIdle}) {
 
     function check() {
       if (serverNow() < idleClock.idleAt()) {
-        noteStillReading(target).catch(reportCrash);
+        noteStillReading(mission).catch(reportCrash);
       } else {
         pause().then(() => reportIdle());
       }
@@ -40,5 +40,5 @@ export default function useAutoPause({target, running, idleClock, onIdle}) {
       keepScreenAwake(false);
       pause();
     };
-  }, [watching, target, idleClock]);
+  }, [watching, mission, idleClock]);
 }

@@ -7,8 +7,7 @@ import useLeaveGuard from '../parts/useLeaveGuard';
 import useAutoPause from './useAutoPause';
 
 /** The timer of the mission on screen: where it stands, and how to move it. */
-export default function useReadingTimer(target, idleClock) {
-  const {roomId, mission} = target;
+export default function useReadingTimer({roomId, mission}, idleClock) {
   const {progress, state} = useMyProgress(mission.id);
   const [idled, setIdled] = useState(false);
   const sawLastVerse = useReadings(
@@ -26,14 +25,14 @@ export default function useReadingTimer(target, idleClock) {
   const movesOnAlone = isCurrent && alone;
   const guard = useLeaveGuard(ready);
   useAutoPause({
-    target,
+    mission,
     running: state === 'reading',
     idleClock,
     onIdle: () => setIdled(true),
   });
 
   async function send(action) {
-    await recordTimerEvent(target, action);
+    await recordTimerEvent(mission, action);
     setIdled(false);
     if (action !== 'complete') return;
     if (movesOnAlone) markSeen(roomId, {warnedAlone: true});
