@@ -34,5 +34,5 @@ export default function Totals({stats}) {
 
 const styles = StyleSheet.create({
   grid: {gap: SPACE},
-  total: {flexGrow: 1, minWidth: '48%', maxWidth: '100%', gap: 0},
+  total: {flexGrow: 1, minWidth: '48.3%', maxWidth: '100%', gap: 0},
 });
