@@ -3,6 +3,7 @@ const {socketEvent} = require('../../contract/events');
 const {serializerOf} = require('../serializerOf');
 
 const MISSED_PONGS = 2;
+const AS_TEXT = {binary: false};
 const CLOSE = {goingAway: 1001, restart: 1012, sessionExpired: 4401};
 
 const toFrame = serializerOf(socketEvent);
@@ -46,9 +47,10 @@ class Sockets {
    */
   deliver(messages) {
     for (const {to, frame} of messages) {
+      const bytes = frame && Buffer.from(frame);
       for (const userId of to) {
         for (const socket of this.#of(userId)) {
-          if (frame) socket.send(frame);
+          if (bytes) socket.send(bytes, AS_TEXT);
           else socket.close(CLOSE.sessionExpired);
         }
       }

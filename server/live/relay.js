@@ -1,5 +1,6 @@
 const {randomUUID} = require('node:crypto');
 const {clearInterval, setInterval} = require('node:timers');
+const {setTimeout: sleep} = require('node:timers/promises');
 const pg = require('pg');
 const {SECOND} = require('../../contract/limits');
 
@@ -7,6 +8,8 @@ const CHANNEL = 'room_events';
 // NOTIFY takes under 8,000 bytes. The largest message is about half of that.
 const PAYLOAD_BYTES = 7900;
 const CHECK_MS = SECOND;
+// The first message leaves at once. Those close behind it share a statement.
+const GATHER_MS = 5;
 
 /** Joins lines into as few payloads as hold them. */
 function pack(lines) {
@@ -90,6 +93,7 @@ async function startRelay({config, sockets, log}) {
         text: `select pg_notify('${CHANNEL}', payload) from unnest($1::text[]) payload`,
         values: [payloads],
       });
+      await sleep(GATHER_MS);
     }
     sending = null;
   }
