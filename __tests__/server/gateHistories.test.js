@@ -87,7 +87,8 @@ async function play(world, {missionCount, guests, steps}) {
     return agree(by.timer(action, missions[index], {clientId}), expected);
   }
   async function sendNew({who, missionsBack: back}, action) {
-    const index = Math.max(1, Math.max(...Object.keys(missions)) - back);
+    // A mission can open and close between two looks at the room.
+    const index = Number(Object.keys(missions).at(-1 - back) ?? 1);
     sent.push({by: people[who], action, index, clientId: randomUUID()});
     await send(sent.at(-1));
   }
