@@ -31,12 +31,12 @@ class GateModel {
 
   join(who) {
     const seat = this.seats.get(who) ?? {missed: []};
-    if (seat.status === 'in') return '200';
     // A room goes with the last person who ever was in it.
     const forgotten = this.now >= this.completedAt + 15 * TWO_DAYS;
     if (this.completed && (forgotten || this.seats.size === 0)) {
       return '404 CODE_NOT_FOUND';
     }
+    if (seat.status === 'in') return '200';
     if (this.completed) return '410 ROOM_FINISHED';
     if (seat.status === 'removed') return '403 REMOVED';
     this.seats.set(who, {...seat, status: 'in'});
