@@ -2,6 +2,7 @@ import uuid from 'react-native-uuid';
 import {withoutKey} from '../logic/records';
 import {verseKey} from '../logic/verses';
 import api from './api/calls';
+import {unlessGone} from './api/client';
 import {createStoredState} from './storedState';
 
 /** Unsent text: a new meditation by its mission's id, an edit by its own. */
@@ -28,26 +29,25 @@ export function quoteInDraft(missionId, {book, chapter, verse, text}) {
 const contentOf = ({body, verseRef}) =>
   `${verseRef ? verseKey(verseRef) : ''} ${body}`;
 
-// Already gone is as good as deleted, as on a retry after a lost answer.
 export const deleteMeditation = (id) =>
-  api.deleteMeditation(id).catch((failure) => {
-    if (failure.code !== 'NOT_FOUND') throw failure;
-  });
+  api.deleteMeditation(id).catch(unlessGone);
 
 export async function postDraft(missionId, body) {
-  const {clientId, quote} = draftOf(missionId);
-  const content = {body, ...quote};
-  const {meditation} = await api.postMeditation(missionId, {
-    clientId,
-    ...content,
-  });
-  if (contentOf(meditation) === contentOf(content)) {
-    return discardDraft(missionId);
+  const content = {body, ...draftOf(missionId).quote};
+  const post = () =>
+    api.postMeditation(missionId, {
+      clientId: draftOf(missionId).clientId,
+      ...content,
+    });
+
+  // An earlier try may have arrived unanswered and used up the draft's id. If
+  // that meditation differs from this one, or has been deleted, this one is new.
+  const first = await post().catch(unlessGone);
+  if (!first || contentOf(first.meditation) !== contentOf(content)) {
+    changeDraft(missionId, {clientId: uuid.v4()});
+    await post();
   }
-  // An earlier try arrived unanswered, and the draft has changed since.
-  await deleteMeditation(meditation.id);
-  changeDraft(missionId, {clientId: uuid.v4()});
-  return postDraft(missionId, body);
+  discardDraft(missionId);
 }
 
 export async function saveEdit(id, body) {

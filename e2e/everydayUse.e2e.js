@@ -29,14 +29,13 @@ test('a draft outlives a lost answer, a kill and its mission', async ({
   const {people, mission} = await world.roomOf(dawn, ['Lark']);
   const body = () => dawn.see('meditations.compose.body');
   await dawn.tap('room.meditations');
-  await body().fill('First thought');
+  await body().fill('First thought, <b>%{name}</b> and more');
   await dawn.page.route('**/meditations', async (route) => {
     if (route.request().method() === 'POST') await route.fetch();
     await route.abort();
   });
   await dawn.tap('meditations.compose.submit');
   await expect(dawn.see('meditations.compose.failure')).toBeVisible();
-  await body().fill('First thought, <b>%{name}</b> and more');
 
   await world.passDeadline();
   await dawn.killAndReopen();

@@ -27,6 +27,11 @@ export class Failure extends Error {
   }
 }
 
+/** For `catch`, where "not there" may only mean that an earlier try worked. */
+export function unlessGone(failure) {
+  if (!['NOT_FOUND', 'REMOVED'].includes(failure.code)) throw failure;
+}
+
 function readRefusal({status, data, headers}) {
   const refusal = answers.error.safeParse(data).data;
   // Anything else comes from a proxy or a Wi-Fi sign-in page.
@@ -45,9 +50,11 @@ function readAnswer(response, schema) {
   return answer ? {answer} : {failure: new Failure('BAD_ANSWER')};
 }
 
-const noAnswer = ({code}) => ({
-  failure: new Failure(code === 'ETIMEDOUT' ? 'TIMEOUT' : 'OFFLINE'),
-});
+// By the time taken, since Android reports its time-out as a network error.
+function noAnswer(sentAt) {
+  const timedOut = Date.now() - sentAt > TIMEOUT_MS - SECOND;
+  return {failure: new Failure(timedOut ? 'TIMEOUT' : 'OFFLINE')};
+}
 
 /** Resolves to the answer as `schema` reads it, or throws a `Failure`. */
 export async function request(method, url, {body, params, schema} = {}) {
@@ -65,10 +72,12 @@ export async function request(method, url, {body, params, schema} = {}) {
         'Content-Type': body ? 'application/json' : false,
       },
       timeout: TIMEOUT_MS,
-      transitional: {clarifyTimeoutError: true},
       validateStatus: null,
     })
-    .then((response) => readAnswer(response, schema), noAnswer);
+    .then(
+      (response) => readAnswer(response, schema),
+      () => noAnswer(sentAt),
+    );
 
   // An answer for an identity that has since been erased must not be stored.
   if (useConnection.getState().token !== token) throw new Failure('OFFLINE');

@@ -1,4 +1,5 @@
 import api from '../api/calls';
+import {unlessGone} from '../api/client';
 import {refreshRoom} from './refresh';
 import {dropRoom, keepRoom, roomById} from './store';
 
@@ -7,11 +8,6 @@ async function keepAnswer(call) {
   keepRoom(room);
   return room;
 }
-
-// On a retry, a refusal may only mean that the first try worked.
-const unlessGone = (failure) => {
-  if (!['NOT_FOUND', 'REMOVED'].includes(failure.code)) throw failure;
-};
 
 export const createRoom = (values) => keepAnswer(api.createRoom(values));
 
