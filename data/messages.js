@@ -4,6 +4,12 @@ import {createStoredState} from './storedState';
 /** Things the user must not miss. Each stays, over any screen, until dismissed. */
 export const useAnnouncements = createStoredState('announcements', {list: []});
 
+export const useIsAnnouncing = () =>
+  useAnnouncements(({list}) => list.length > 0);
+
+export const isAnnounced = (id) =>
+  useAnnouncements.getState().list.some((item) => item.id === id);
+
 const except = (list, id) => list.filter((item) => item.id !== id);
 
 /** `kind` names its translation. A second one with the same `id` replaces it. */
@@ -15,9 +21,14 @@ export const announce = (announcement) =>
 export const dismissAnnouncement = (id) =>
   useAnnouncements.update(({list}) => ({list: except(list, id)}));
 
-/** A line that shows for a few seconds. */
-export const useToast = create(() => ({toast: null}));
+const TOAST_LINES = 4;
 
-export const showToast = (text) => useToast.setState({toast: {text}});
+/** Lines that show for a few seconds, newest first. */
+export const useToast = create(() => ({lines: []}));
 
-export const hideToast = () => useToast.setState({toast: null});
+export const showToast = (text) =>
+  useToast.setState(({lines}) => ({
+    lines: [...new Set([text, ...lines])].slice(0, TOAST_LINES),
+  }));
+
+export const hideToast = () => useToast.setState({lines: []});

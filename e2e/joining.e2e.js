@@ -166,7 +166,9 @@ for (const [locale, words, wait] of [
     const me = await lark.asPerson();
     const {room: full} = await gather(world, LIMITS.membersPerRoom);
     const {host, room: removedFrom} = await hostedRoom(world);
-    await host.remove(await me.join(removedFrom), me);
+    await me.join(removedFrom);
+    await expect(lark.see('home.room')).toBeVisible();
+    await host.remove(removedFrom, me);
     await lark.tap('announcement.ok');
     const finished = await host.createRoom(range(19, 117));
     await host.finish(finished.currentMission);

@@ -24,10 +24,10 @@ export default function MessageOverlay() {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const announcement = useAnnouncements(({list}) => list[0]);
-  const toast = useToast((state) => state.toast);
+  const toast = useToast((state) => state.lines);
 
   useEffect(() => {
-    if (!toast) return undefined;
+    if (toast.length === 0) return undefined;
     const timer = setTimeout(hideToast, TOAST_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -35,7 +35,6 @@ export default function MessageOverlay() {
   if (announcement) {
     return (
       <ScrollView
-        aria-modal
         role="alertdialog"
         style={[StyleSheet.absoluteFill, styles.scrim]}
         contentContainerStyle={styles.centred}>
@@ -51,10 +50,16 @@ export default function MessageOverlay() {
       </ScrollView>
     );
   }
-  if (!toast) return null;
+  if (toast.length === 0) return null;
   return (
     <View style={[styles.toast, {top: top + 4}]}>
-      <Banner look="filled" icon="info" title={toast.text} testID="toast" />
+      <Banner
+        look="filled"
+        icon="info"
+        title={toast[0]}
+        lines={toast.slice(1)}
+        testID="toast"
+      />
     </View>
   );
 }

@@ -6,6 +6,8 @@ import {
 } from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useEffect, useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {useIsAnnouncing} from '../data/messages';
 import stayLive from '../data/stayLive';
 import CreateRoom from '../pages/CreateRoom/CreateRoom';
 import Home from '../pages/Home/Home';
@@ -62,6 +64,7 @@ const RootStack = stackOf({Tabs: TabScreens, Reader, Meditations});
 
 export default function Navigation() {
   const {page} = useTheme();
+  const announcing = useIsAnnouncing();
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
   const navigationTheme = useMemo(
@@ -81,7 +84,9 @@ export default function Navigation() {
       theme={navigationTheme}
       documentTitle={{enabled: false}}
       onReady={() => setReady(true)}>
-      <RootStack />
+      <View aria-hidden={announcing} style={SCREEN_OPTIONS.cardStyle}>
+        <RootStack />
+      </View>
       <MessageOverlay />
     </NavigationContainer>
   );

@@ -39,3 +39,12 @@ test('it is set by the phone’s clock when that is wrong', () => {
 test('no new mission is promised after the last', () => {
   expect(plan(MIDNIGHT, {accepted: true, lockedMissionCount: 0})).toBeNull();
 });
+
+test('a Complete queued after the reminder gets a last call', () => {
+  const evening = MIDNIGHT + 20 * HOUR;
+  const now = evening - 2 * HOUR;
+  expect(plan(evening, {queued: true, now})).toMatchObject({
+    at: evening - 30 * MINUTE,
+    body: expect.stringMatching(/^Not sent yet/),
+  });
+});

@@ -1,5 +1,5 @@
 import {HOUR, LIMITS} from '../../contract/limits';
-import {startInRoom} from '../../jest/app/world';
+import {startInRoom, startWorld} from '../../jest/app/world';
 import phone from '../../jest/phone';
 
 const shown = () => phone.notifications.displayed.map(({body}) => body);
@@ -81,6 +81,35 @@ test('the banner shows only after a refusal, and goes once allowed', async () =>
   await app.waitFor(() => expect(reminders()).toHaveLength(1));
   expect(app.screen.queryByTestId('home.permission')).toBeNull();
   expect(phone.notifications.timesAsked).toBe(1);
+});
+
+test('returning from the permission dialog does not ask again', async () => {
+  const world = await startWorld();
+  await world.newProcess();
+  const {checkPermission} = require('../../data/notifications/permission');
+  phone.notifications.answer = 'denied';
+  const ask = jest.spyOn(
+    require('@notifee/react-native').default,
+    'requestPermission',
+  );
+  await Promise.all([checkPermission(), checkPermission()]);
+  expect(ask).toHaveBeenCalledTimes(1);
+});
+
+test('without permission, a notice waits until the app is open', async () => {
+  phone.notifications.answer = 'denied';
+  const {world, app, dawn, lark, mission} = await startInRoom();
+  await app.see('home.permission');
+  await app.setAppState('background');
+  await lark.encourage(mission, dawn);
+  await lark.timer('start', mission);
+  await app.act(() => phone.runBackgroundFetch());
+  expect(app.screen.queryByTestId('toast')).toBeNull();
+
+  world.advance(HOUR);
+  await app.setAppState('active');
+  expect(await app.see('toast')).toHaveTextContent(/Lark is cheering you on/);
+  expect(await app.see('toast')).not.toHaveTextContent(/started reading/);
 });
 
 test('the switch in Settings stops notices and reminders', async () => {

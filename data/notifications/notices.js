@@ -1,4 +1,5 @@
-import {DAY, LIMITS} from '../../contract/limits';
+import {AppState} from 'react-native';
+import {DAY, LIMITS, MINUTE} from '../../contract/limits';
 import describeNotice from '../../logic/notifications/describeNotice';
 import PushService from '../../logic/notifications/PushService';
 import {filterValues} from '../../logic/records';
@@ -9,7 +10,7 @@ import {loseRoomByRemoval} from '../rooms/refresh';
 import {roomById} from '../rooms/store';
 import {serverNow} from '../serverClock';
 import {createStoredState} from '../storedState';
-import {selectCanNotify, usePermission} from './permission';
+import {selectCanNotify, selectRefused, usePermission} from './permission';
 
 const useNotices = createStoredState('notices', {cursor: null, shownAt: {}});
 
@@ -41,10 +42,19 @@ function isWorthShowing({type, roomId, missionId, mission}) {
   return roomId !== watchedRoomId && mission.index >= current?.index;
 }
 
+/** Without permission a notice shows in the app, so it waits for the app to be open. */
+const mustWait = () =>
+  selectRefused(usePermission.getState()) &&
+  AppState.currentState === 'background';
+
+// The member list already says who is reading.
+const isOldStart = ({type, createdAt}) =>
+  type === 'reading_started' && serverNow() - Date.parse(createdAt) > MINUTE;
+
 async function present(notice) {
   const isRemoval = notice.type === 'member_removed';
   if (isRemoval && notice.userId !== myId()) return;
-  if (!isFirstTime(notice)) return;
+  if (mustWait() || !isFirstTime(notice)) return;
   if (isRemoval) {
     loseRoomByRemoval(notice.roomId, notice.roomName, notice.reason);
   }
@@ -54,7 +64,7 @@ async function present(notice) {
   const permission = usePermission.getState();
   if (selectCanNotify(permission)) {
     await PushService.show(notification);
-  } else if (permission.wanted && !isRemoval) {
+  } else if (permission.wanted && !isRemoval && !isOldStart(notice)) {
     showToast(`${notification.title} · ${notification.body}`);
   }
 }
@@ -63,7 +73,7 @@ PushService.onReceive(present);
 
 /** Fetches what happened while no socket was open. Rooms must be fresh first. */
 export async function collectNotices() {
-  for (;;) {
+  while (!mustWait()) {
     const after = useNotices.getState().cursor;
     const {notices, cursor} = await api.listNotices(after);
     for (const notice of notices) await PushService.deliver(notice);

@@ -1,3 +1,4 @@
+import coalesce from '../../logic/coalesce';
 import PushService from '../../logic/notifications/PushService';
 import {currentTranslator} from '../account/profile';
 import {createStoredState} from '../storedState';
@@ -16,15 +17,18 @@ export const selectCanNotify = ({wanted, allowed}) => wanted && allowed;
 
 export const selectRefused = ({wanted, allowed}) => wanted && allowed === false;
 
-/** Asks once. After that it only reads what the system's settings now say. */
-export async function checkPermission() {
+/**
+ * Asks once. After that it only reads what the system's settings now say. One at
+ * a time, as Android returns to the app before it gives the dialog's answer.
+ */
+export const checkPermission = coalesce(async () => {
   const asked = usePermission.getState().allowed !== null;
   const channelName = currentTranslator()('notices.channel');
   const allowed = await (asked
     ? PushService.isAllowed()
     : PushService.register({channelName}));
   usePermission.update({allowed});
-}
+});
 
 export const wantNotifications = (wanted) =>
   usePermission.update({wanted, bannerDismissed: false});

@@ -19,6 +19,7 @@ function planReminders() {
         accepted: readingOf(missionId).progress.state === 'finished',
         queued: isCompleteQueued(useQueue.getState(), missionId),
         clockOffset: useClock.getState().offset,
+        now: Date.now(),
       });
     })
     .filter(Boolean);

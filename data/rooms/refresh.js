@@ -1,12 +1,18 @@
 import coalesce from '../../logic/coalesce';
 import api from '../api/calls';
-import {announce} from '../messages';
+import {unlessGone} from '../api/client';
+import {announce, isAnnounced} from '../messages';
 import {dropRoom, expectRooms, roomById, useRooms} from './store';
 
-/** `reason` is 'host' or 'misses' where the server has said. */
+/**
+ * A removal is learnt twice: from a refusal, and from a notice with its `reason`.
+ * The second improves the message, unless that has been dismissed.
+ */
 export function loseRoomByRemoval(roomId, roomName, reason = 'unknown') {
+  const id = `removed.${roomId}`;
+  if (!roomById(roomId) && !isAnnounced(id)) return;
   dropRoom(roomId);
-  announce({id: `removed.${roomId}`, kind: 'removed', roomName, reason});
+  announce({id, kind: 'removed', roomName, reason});
 }
 
 async function fetchRoom(roomId) {
@@ -14,7 +20,7 @@ async function fetchRoom(roomId) {
   try {
     keep((await api.getRoom(roomId)).room);
   } catch (failure) {
-    if (!['REMOVED', 'NOT_FOUND'].includes(failure.code)) throw failure;
+    unlessGone(failure);
     const known = roomById(roomId);
     if (!known) return;
     if (failure.code === 'REMOVED') loseRoomByRemoval(roomId, known.name);

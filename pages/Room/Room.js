@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import Page from '../../components/Page';
-import {useAnnouncements} from '../../data/messages';
+import {useIsAnnouncing} from '../../data/messages';
 import {watchRoom} from '../../data/notifications/notices';
 import {refreshRoom} from '../../data/rooms/refresh';
 import useTranslator from '../../logic/localization/useTranslator';
@@ -31,7 +31,7 @@ function WhileOnScreen({roomId}) {
 export default withRoom(function Room({room, justCreated, navigation}) {
   const t = useTranslator();
   const [invite, setInvite] = useState(justCreated && {shareAtOnce: true});
-  const announcing = useAnnouncements(({list}) => list.length > 0);
+  const announcing = useIsAnnouncing();
   const scroll = useRef(null);
   const active = room.status === 'active';
 
