@@ -105,6 +105,11 @@ test('Psalm 119 needs verse 176, through a new font size and a restart', async (
   await dawn.killAndReopen();
   await dawn.tap('home.room', 'room.read');
   await expect(dawn.see('reader.complete')).toBeEnabled();
+
+  await dawn.tap('reader.complete');
+  await expect(dawn.member('Dawn')).toContainText('Finished');
+  await dawn.tap('room.read');
+  await expect(dawn.see('reader.verse.119.1')).toBeInViewport();
 });
 
 test('leaving, the background and 30 idle minutes each pause', async ({

@@ -43,7 +43,7 @@ test('traffic, storage and pages hold nothing of the next mission', async ({
   await expect(dawn.see('room.turn')).toContainText('Waiting for Lark');
   for (const [link, content, back] of [
     ['room.next', 'sealed', 'sealed.ok'],
-    ['room.read', 'reader.end', 'reader.back'],
+    ['room.read', 'reader.verse.117.1', 'reader.back'],
     ['room.missions', 'missions.open', 'missions.back'],
     ['room.meditations', 'meditations.empty', 'meditations.back'],
   ]) {

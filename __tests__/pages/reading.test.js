@@ -68,6 +68,23 @@ test('a third miss in the middle of reading costs neither time nor chapters', as
   expect(readChapters).toEqual([{book: 19, chapter: 133}]);
 });
 
+test('a question waits for the popup that is up, as iOS shows only one', async () => {
+  const {app, room} = await startInRoom();
+  await app.tap('home.room', 'room.read', 'reader.start');
+  await app.seeText('Tap Complete when you are done');
+  await app.tap('reader.look');
+  await app.act(() =>
+    phone.tapNotification({id: 'notice', data: {roomId: room.id}}),
+  );
+  expect(
+    app.screen.queryByTestId('reader.askComplete', {
+      includeHiddenElements: true,
+    }),
+  ).toBeNull();
+  await app.tap('look.close', 'reader.askComplete.confirm');
+  await app.seeText('You finished. Waiting for Lark.');
+});
+
 test('an event that cannot be stored changes nothing, and says so', async () => {
   const {app} = await startInRoom();
   await app.tap('home.room', 'room.read');

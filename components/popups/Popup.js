@@ -13,6 +13,7 @@ import {themedStyles} from '../../styles/theming';
 import GlyphButton from '../buttons/GlyphButton';
 import Label from '../text/Label';
 import TextScaleLimit from '../text/TextScaleLimit';
+import useModalTurn from './useModalTurn';
 
 /** Shown while mounted. A new `scrollKey` starts its content at the top. */
 export default function Popup({
@@ -26,6 +27,7 @@ export default function Popup({
   const t = useTranslator();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
+  if (!useModalTurn()) return null;
 
   return (
     <Modal

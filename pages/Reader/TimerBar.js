@@ -18,6 +18,7 @@ import {
 import useTranslator from '../../logic/localization/useTranslator';
 import {secondsRead} from '../../logic/progress';
 import useAction from '../../logic/useAction';
+import useAnnounce from '../../logic/useAnnounce';
 import {SPACE} from '../../styles/metrics';
 import {themedStyles} from '../../styles/theming';
 import ReaderQuestions from './ReaderQuestions';
@@ -65,13 +66,14 @@ export default function TimerBar({target, idleClock, scrolled}) {
   const hint = t(`reader.hints.${pickHint(timer)}`, {
     deadline: formatDeadline(t, target.mission.deadlineAt),
   });
+  useAnnounce(hint);
 
   return (
     <View style={[styles.bar, {paddingBottom: Math.max(bottom, SPACE)}]}>
       <TextScaleLimit>
         <Spread>
           <Elapsed progress={timer.progress} />
-          <Label role="status" aria-live="polite" testID="reader.hint">
+          <Label role="status" testID="reader.hint">
             {hint}
           </Label>
         </Spread>

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useMemo, useRef} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Label from '../../components/text/Label';
 import {useProfile} from '../../data/account/profile';
@@ -25,6 +25,10 @@ const listRows = ({chapters}) => [
   {kind: 'end'},
 ];
 
+// Reading again starts from the top.
+const rowToOpenAt = ({progress, row}) =>
+  progress.state === 'finished' ? 0 : row;
+
 const kindOf = ({kind}) => kind;
 
 export default function VerseList({
@@ -36,15 +40,17 @@ export default function VerseList({
   const t = useTranslator();
   const size = useProfile(({fontSize}) => VERSE_SIZES[fontSize]);
   const rows = useMemo(() => listRows(mission), [mission]);
-  const openedAtRow = useRef(readingOf(mission.id).row);
+  const [openedAtRow] = useState(() => rowToOpenAt(readingOf(mission.id)));
+  const rowReached = useRef(openedAtRow);
 
   function notePlace({viewableItems}) {
     if (viewableItems.length === 0) return;
     const indexes = viewableItems.map(({index}) => index);
     const row = Math.min(...indexes);
     const atLastVerse = Math.max(...indexes) >= rows.length - 2;
+    rowReached.current = row;
     rememberPlace(mission.id, {row, atLastVerse});
-    if (row >= openedAtRow.current + ROWS_TO_COUNT_AS_SCROLLING) {
+    if (row >= openedAtRow + ROWS_TO_COUNT_AS_SCROLLING) {
       onScrolledAway();
     }
   }
@@ -78,7 +84,7 @@ export default function VerseList({
       renderItem={renderRow}
       keyExtractor={verseKey}
       getItemType={kindOf}
-      initialScrollIndex={readingOf(mission.id).row || undefined}
+      initialScrollIndex={rowReached.current || undefined}
       overrideProps={FIRST_SCREENFUL}
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={notePlace}

@@ -3,6 +3,7 @@ import {useEffect, useRef} from 'react';
 import {ScrollView} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import GlyphButton from '../../components/buttons/GlyphButton';
+import useModalTurn from '../../components/popups/useModalTurn';
 import Row from '../../components/Row';
 import Spread from '../../components/Spread';
 import Label from '../../components/text/Label';
@@ -20,8 +21,11 @@ export default function VerseSheet({verse, missionId, onQuote, onClose}) {
   const sheet = useRef(null);
   const highlighted = useIsHighlighted(verse);
   const reference = formatVerse(t, verse);
+  const myTurn = useModalTurn();
 
-  useEffect(() => sheet.current.show(), []);
+  useEffect(() => {
+    if (myTurn) sheet.current.show();
+  }, [myTurn]);
 
   function copy() {
     Clipboard.setString(`${verse.text} (${reference})`);
