@@ -26,7 +26,7 @@ function fail(error) {
 async function serve() {
   const server = await startServer({env: process.env});
   for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.once(signal, () => server.close().catch(fail));
+    process.on(signal, () => server.close().catch(fail));
   }
   console.log(`Group Bible Reading is listening on ${server.url}`);
 }
