@@ -36,7 +36,7 @@ const STYLE = `
   @font-face {font-family: Pretendard; src: url(/Pretendard-Bold.otf); font-display: swap; font-weight: 700}
   * {box-sizing: border-box; margin: 0}
   body {background: #c8dad3; color: #22303c; word-break: keep-all;
-    font: 1.0625rem/1.45 system-ui, Pretendard, sans-serif}
+    font: 1.0625rem/1.45 Pretendard, system-ui, sans-serif}
   header {background: #93b5b3; font-size: 1.25rem; font-weight: 700}
   header p, main {max-width: 430px; margin: 0 auto}
   header p {padding: 20px}
