@@ -220,5 +220,53 @@ for (const name of Object.keys(LOOKS)) {
       await phone.tap('blocked.startOver');
       await snap('startOver');
     });
+
+    test('coming by link, without notifications, and left alone', async ({
+      world,
+    }) => {
+      const look = LOOKS[name];
+      const host = await world.person(look.names[1]);
+      const room = await host.createRoom({
+        name: look.room,
+        ...range(19, 117, 130),
+      });
+      const phone = await world.phone(null, {
+        ...look.phone,
+        notifications: 'denied',
+        path: `/?join=${room.code}`,
+      });
+      const snap = camera(phone, name);
+      await snap('welcome.invitation');
+      await phone.signUp(look.names[0]);
+      await phone.tap('room.news.welcome.dismiss');
+      await host.encourage(room.currentMission, await phone.asPerson());
+      await snap('toast');
+
+      await phone.tap('room.read');
+      await host.leave(room);
+      await world.passDeadline();
+      await snap('reader.closed');
+      await world.passDeadline();
+      await phone.tap('reader.back');
+      await snap('room.news.lastChance');
+      await phone.tap('room.read', 'reader.start');
+      await phone.scrollToLastVerse();
+      await phone.tap('reader.complete');
+      await snap('reader.askAlone');
+      await phone.tap(
+        'reader.askAlone.confirm',
+        'room.membersAndCode',
+        'members.renew',
+      );
+      await snap('renew');
+      await phone.tap('renew.cancel', 'tabs.settings');
+      await snap('settings.permission');
+      await phone.tap('settings.nickname');
+      await phone.see('nickname.field').fill('\u3164');
+      await phone.tap('nickname.save');
+      await snap('nickname.field.problem');
+      await phone.tap('nickname.close', 'settings.language');
+      await snap('language');
+    });
   });
 }
