@@ -74,8 +74,6 @@ async function openNetwork(serverUrl, delivered = []) {
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   return Object.assign(network, {
     url: `http://127.0.0.1:${proxy.address().port}`,
-    hasSocket: () =>
-      [...tunnels].some(({far}) => far.bytesRead > 0 && far.readable),
     /** Open sockets hear nothing more, and are not told. */
     silenceSockets: () => tunnels.forEach(({far}) => far.unpipe()),
     cut() {

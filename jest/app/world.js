@@ -125,7 +125,10 @@ async function startInRoom({firstPsalm = 133} = {}) {
   await world.installFor(dawn);
   const app = await world.launch();
   await app.see('home.room');
-  await app.waitFor(() => expect(world.network.hasSocket()).toBe(true));
+  // The app syncs as it starts and as its socket opens, each time ending here.
+  const syncsEnded = () =>
+    world.delivered.filter(({path}) => path.startsWith('/me/stats')).length;
+  await app.waitFor(() => expect(syncsEnded()).toBeGreaterThanOrEqual(2));
   return {world, app, dawn, lark, room, mission: room.currentMission};
 }
 
