@@ -41,6 +41,15 @@ class Phone {
     });
     await phone.context.addInitScript(recordSystemSheets, notifications);
     await phone.context.clock.install({time: server.now()});
+    await phone.context.route(
+      (url) => API.test(url.pathname),
+      async (route) => {
+        await server.clockJump;
+        await (phone.cutOff
+          ? route.abort('internetdisconnected')
+          : route.continue());
+      },
+    );
     await phone.context.routeWebSocket('**/socket', (socket) => {
       if (phone.cutOff) return socket.close();
       phone.sockets.push(socket);
@@ -68,16 +77,11 @@ class Phone {
   /** Cuts the API and the socket. The app's own files load, as on a phone. */
   async goOffline() {
     this.cutOff = true;
-    await this.context.route(
-      (url) => API.test(url.pathname),
-      (route) => route.abort('internetdisconnected'),
-    );
     await Promise.all(this.sockets.splice(0).map((socket) => socket.close()));
   }
 
   async goOnline() {
     this.cutOff = false;
-    await this.context.unrouteAll();
     await this.context.setOffline(true);
     await this.context.setOffline(false);
   }

@@ -35,11 +35,14 @@ class World {
     Object.assign(this, server);
   }
 
+  /** Phones' calls wait for `clockJump`, so that none sees the clocks disagree. */
   async advance(ms) {
-    this.skew += ms;
-    for (const {context} of this.phones) {
-      await context.clock.setSystemTime(this.now());
-    }
+    this.clockJump = Promise.all(
+      this.phones.map(({context}) =>
+        context.clock.setSystemTime(this.now() + ms),
+      ),
+    ).then(() => (this.skew += ms));
+    await this.clockJump;
     await this.sweep();
   }
 
