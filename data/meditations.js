@@ -17,7 +17,7 @@ export const changeDraft = (id, change) =>
     byId: {...byId, [id]: {clientId: uuid.v4(), ...byId[id], ...change}},
   }));
 
-export const discardDraft = (id) =>
+const discardDraft = (id) =>
   useDrafts.update(({byId}) => ({byId: withoutKey(byId, id)}));
 
 export function quoteInDraft(missionId, {book, chapter, verse, text}) {

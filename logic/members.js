@@ -45,5 +45,7 @@ export function foreseeDeparture(room, userId) {
 export const displayedState = (state, {missedLast}) =>
   state === 'notStarted' && missedLast ? 'missed' : state;
 
-export const countFinished = (room) =>
-  room.members.filter((member) => !isAwaited(member)).length;
+export const tallyOf = ({members}) => ({
+  finished: members.filter((member) => !isAwaited(member)).length,
+  total: members.length,
+});

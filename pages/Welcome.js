@@ -2,12 +2,11 @@ import {StyleSheet} from 'react-native';
 import Button from '../components/buttons/Button';
 import Card from '../components/Card';
 import EmptyState from '../components/EmptyState';
-import TextField from '../components/inputs/TextField';
+import NicknameField from '../components/inputs/NicknameField';
 import Page from '../components/Page';
 import FailureText from '../components/text/FailureText';
 import InvitationCode from '../components/text/InvitationCode';
 import Label from '../components/text/Label';
-import {LIMITS} from '../contract/limits';
 import {newUser} from '../contract/requests';
 import {createIdentity} from '../data/account/session';
 import {setInvitation, useInvitation} from '../data/invitation';
@@ -44,12 +43,8 @@ export default function Welcome() {
         />
       )}
       <Card>
-        <TextField
+        <NicknameField
           form={form}
-          name="nickname"
-          label={t('welcome.nickname')}
-          hint={t('welcome.noAccount')}
-          max={LIMITS.nicknameCharacters}
           autoFocus={Boolean(invitation)}
           returnKeyType="go"
           onSubmitEditing={submit.run}

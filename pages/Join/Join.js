@@ -1,9 +1,8 @@
 import {useEffect, useState} from 'react';
 import Button from '../../components/buttons/Button';
 import Card from '../../components/Card';
-import TextField from '../../components/inputs/TextField';
+import NicknameField from '../../components/inputs/NicknameField';
 import Page from '../../components/Page';
-import {LIMITS} from '../../contract/limits';
 import {joinRoom as joinRequest} from '../../contract/requests';
 import {useProfile} from '../../data/account/profile';
 import {joinRoom} from '../../data/rooms/actions';
@@ -49,12 +48,9 @@ export default function Join({route, navigation}) {
         onFull={() => form.setFocus('nickname')}
       />
       <Card>
-        <TextField
+        <NicknameField
           form={form}
-          name="nickname"
           label={t('join.nickname')}
-          hint={t('welcome.noAccount')}
-          max={LIMITS.nicknameCharacters}
           returnKeyType="join"
           onSubmitEditing={submit.run}
           testID="join.nickname"

@@ -17,7 +17,7 @@ import {formatNames} from '../../logic/localization/phrases';
 import {formatMission} from '../../logic/localization/references';
 import {formatDeadline} from '../../logic/localization/times';
 import useTranslator from '../../logic/localization/useTranslator';
-import {countFinished, isAwaited, nameMembers} from '../../logic/members';
+import {isAwaited, nameMembers, tallyOf} from '../../logic/members';
 import useAction from '../../logic/useAction';
 import Countdown from '../parts/Countdown';
 import stateIcons from '../parts/stateIcons';
@@ -53,7 +53,7 @@ export default function MissionCard({room}) {
   const done = state === 'finished' || state === 'willSync';
   const range = formatMission(t, mission);
   const deadline = formatDeadline(t, mission.deadlineAt);
-  const tally = {finished: countFinished(room), total: room.members.length};
+  const tally = tallyOf(room);
 
   const read = () => navigation.navigate('Reader', {roomId: room.id, mission});
   const share = useAction(async () => {

@@ -1,8 +1,7 @@
 import Button from '../../components/buttons/Button';
-import TextField from '../../components/inputs/TextField';
+import NicknameField from '../../components/inputs/NicknameField';
 import Popup from '../../components/popups/Popup';
 import FailureText from '../../components/text/FailureText';
-import {LIMITS} from '../../contract/limits';
 import {newUser} from '../../contract/requests';
 import {changeNickname} from '../../data/account/profile';
 import useTranslator from '../../logic/localization/useTranslator';
@@ -16,13 +15,10 @@ export default function NicknamePopup({nickname, onClose}) {
 
   return (
     <Popup title={t('settings.nickname')} onClose={onClose} testID="nickname">
-      <TextField
+      <NicknameField
         autoFocus
         form={form}
-        name="nickname"
-        label={t('welcome.nickname')}
         hint={t('settings.nicknameHint')}
-        max={LIMITS.nicknameCharacters}
         returnKeyType="done"
         onSubmitEditing={submit.run}
         testID="nickname.field"
